@@ -1,0 +1,11 @@
+/** WGS 84 position in degrees. */
+export interface Coordinate {
+  lat: number;
+  lng: number;
+}
+
+/** Polylines that are drawn and measured separately: nothing crosses from one to the next. */
+export type Segments<Point extends Coordinate = Coordinate> = readonly (readonly Point[])[];
+
+/** GeoJSON order. */
+export type BoundingBox = [west: number, south: number, east: number, north: number];
