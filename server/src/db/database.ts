@@ -1,0 +1,84 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const DEADLOCK_SQLSTATE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 5;
+// Connection exception, authorization, missing database, insufficient resources, operator intervention.
+const OUTAGE_SQLSTATE = /^(08|28|3D|53|55000|57)/;
+
+export class DatabaseUnavailableError extends Error {}
+
+/** The pool or an open transaction. `sql` must be a constant: each distinct text is prepared once. */
+export interface Queryable {
+  query<Row extends object>(sql: string, values?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Queryable {
+  /** `operation` runs again after a deadlock, so it must have no effects outside the transaction. */
+  runTransaction<Result>(operation: (transaction: Queryable) => Promise<Result>): Promise<Result>;
+}
+
+export function isConstraintViolation(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint;
+}
+
+export function throwClassifiedError(error: unknown): never {
+  const isQueryError = error instanceof pg.DatabaseError && !OUTAGE_SQLSTATE.test(error.code ?? '');
+  throw isQueryError ? error : new DatabaseUnavailableError('PostgreSQL is unavailable', { cause: error });
+}
+
+const statementNames = new Map<string, string>();
+
+function getStatementName(sql: string): string {
+  const name = statementNames.get(sql) ?? `statement_${statementNames.size}`;
+  statementNames.set(sql, name);
+  return name;
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  return {
+    async query<Row extends object>(text: string, values: unknown[] = []) {
+      const result = await client
+        .query<Row>({ name: getStatementName(text), text, values })
+        .catch(throwClassifiedError);
+      return result.rows;
+    },
+  };
+}
+
+export function createPool(connectionString: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, query_timeout: 30_000 });
+  // A connection error with no listener ends the process; the pool listens only while a client is idle.
+  const logConnectionError = (error: Error) => logger.warn({ error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return {
+    ...createQueryable(pool),
+
+    async runTransaction(operation) {
+      for (let attempt = 1; ; attempt += 1) {
+        const client = await pool.connect().catch(throwClassifiedError);
+        const transaction = createQueryable(client);
+        try {
+          await transaction.query('BEGIN');
+          const result = await operation(transaction);
+          await transaction.query('COMMIT');
+          client.release();
+          return result;
+        } catch (error) {
+          // A connection that cannot roll back is destroyed instead of reused.
+          await client.query('ROLLBACK').then(
+            () => client.release(),
+            () => client.release(true),
+          );
+          const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_SQLSTATE;
+          if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
+        }
+      }
+    },
+  };
+}
