@@ -1,0 +1,26 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'nativewind',
+  'lucide-react-native',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/**/*.native.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = { projects: ['android', 'ios'].map(createProject) };

@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TONES = {
+  info: { borderClass: 'border-border', color: 'muted', defaultIcon: Info },
+  warning: { borderClass: 'border-warning', color: 'warning', defaultIcon: TriangleAlert },
+  danger: { borderClass: 'border-danger', color: 'danger', defaultIcon: CircleAlert },
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof TONES;
+  icon?: LucideIcon;
+  title?: string;
+  message: string;
+  action?: Action;
+  className?: string;
+}
+
+export function Banner({ tone = 'info', icon, title, message, action, className = '' }: BannerProps) {
+  const { borderClass, color, defaultIcon } = TONES[tone];
+  return (
+    <View
+      role={tone === 'info' ? 'status' : 'alert'}
+      className={`flex-row items-center gap-3 rounded-panel border bg-card px-4 ${borderClass} ${className}`}
+    >
+      <Icon icon={icon ?? defaultIcon} color={color} />
+      <View className="flex-1 py-3">
+        {title !== undefined && <Text variant="smallStrong">{title}</Text>}
+        <Text variant="small" color={title ? 'muted' : 'text'}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} className="min-h-11 min-w-11 items-center justify-center">
+          <Text variant="smallStrong" color="accentText">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

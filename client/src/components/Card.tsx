@@ -1,0 +1,7 @@
+import { View, type ViewProps } from 'react-native';
+
+export function Card({ className = '', ...props }: ViewProps) {
+  return (
+    <View className={`overflow-hidden rounded-card border border-border bg-card ${className}`} {...props} />
+  );
+}

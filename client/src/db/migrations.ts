@@ -1,0 +1,5 @@
+import { RECORDING_TABLES } from './recording-tables';
+import { RIDE_TABLES } from './ride-tables';
+
+/** Applied in order; SQLite's user_version counts those applied. A released entry never changes. */
+export const MIGRATIONS = [RECORDING_TABLES, RIDE_TABLES];

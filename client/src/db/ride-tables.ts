@@ -1,0 +1,6 @@
+export const RIDE_TABLES = `
+  CREATE TABLE rides (
+    id TEXT PRIMARY KEY,
+    account_id TEXT NOT NULL
+  );
+`;

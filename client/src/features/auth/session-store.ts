@@ -1,0 +1,59 @@
+import { signInResultSchema, type SignInResult } from '@bendline/core/schemas/auth';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand';
+import type { SecretStore } from '../../services/secrets';
+
+export const SESSION_SECRET_KEY = 'bendline.session';
+export const INSTALL_MARKER_KEY = 'bendline.installed';
+
+export type Session = SignInResult;
+
+export type SessionStore = ReturnType<typeof createSessionStore>;
+
+/** `switchAccount` runs before subscribers see a different user, so they never see the previous one's data. */
+export function createSessionStore(
+  secrets: SecretStore,
+  switchAccount: (userId: string | null) => Promise<void>,
+) {
+  const state = createStore<{ session: Session | null }>(() => ({ session: null }));
+  const mutex = new Mutex();
+
+  async function publishSession(session: Session | null) {
+    if (session?.userId !== state.getState().session?.userId) {
+      state.setState({ session: null });
+      await switchAccount(session?.userId ?? null);
+    }
+    state.setState({ session });
+  }
+
+  return {
+    state,
+    getSession: () => state.getState().session,
+
+    /** Rejects, without signing out, if the secret store cannot be read. */
+    restoreSession: () =>
+      mutex.runExclusive(async () => {
+        // The iOS keychain survives an uninstall; AsyncStorage does not.
+        if ((await AsyncStorage.getItem(INSTALL_MARKER_KEY)) === null) {
+          await secrets.deleteSecret(SESSION_SECRET_KEY);
+          await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
+        }
+        const stored = await secrets.getSecret(SESSION_SECRET_KEY);
+        if (stored) await publishSession(signInResultSchema.parse(JSON.parse(stored)));
+      }),
+
+    saveSession: (session: Session) =>
+      mutex.runExclusive(async () => {
+        await secrets.setSecret(SESSION_SECRET_KEY, JSON.stringify(session));
+        await publishSession(session);
+      }),
+
+    /** Signs out on this phone. Recordings and queued uploads stay, keyed by account. */
+    clearSession: () =>
+      mutex.runExclusive(async () => {
+        await secrets.deleteSecret(SESSION_SECRET_KEY);
+        await publishSession(null);
+      }),
+  };
+}
