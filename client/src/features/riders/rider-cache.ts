@@ -1,0 +1,42 @@
+import type { Account, Profile, RiderListItem, RiderSummary } from '@bendline/core/schemas/user';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { updateCachedPages } from '../../api/paged-cache';
+import { queryKeys } from '../../api/query-keys';
+
+function applyFollowState<Rider extends RiderListItem>(rider: Rider, isFollowing: boolean): Rider {
+  if (rider.isFollowing === isFollowing) return rider;
+  return { ...rider, isFollowing, followerCount: rider.followerCount + (isFollowing ? 1 : -1) };
+}
+
+/** Idempotent: a cached copy that already has `isFollowing` keeps its follower count. */
+export function setCachedFollowState(queryClient: QueryClient, riderId: string, isFollowing: boolean) {
+  updateCachedPages<RiderListItem>(queryClient, queryKeys.riderLists, (riders) =>
+    riders.map((rider) => (rider.id === riderId ? applyFollowState(rider, isFollowing) : rider)),
+  );
+  queryClient.setQueryData<Profile>(
+    queryKeys.profile(riderId),
+    (profile) => profile && applyFollowState(profile, isFollowing),
+  );
+}
+
+export function adjustCachedFollowingCount(queryClient: QueryClient, delta: number) {
+  queryClient.setQueryData<Account>(
+    queryKeys.account,
+    (account) => account && { ...account, followingCount: Math.max(0, account.followingCount + delta) },
+  );
+}
+
+export function removeCachedRider(queryClient: QueryClient, listKey: QueryKey, riderId: string) {
+  updateCachedPages<RiderSummary>(queryClient, listKey, (riders) =>
+    riders.filter((rider) => rider.id !== riderId),
+  );
+}
+
+/** Reloads both riders' counts. An open list is only marked stale, so that its rows do not move. */
+export function invalidateRelationship(queryClient: QueryClient, riderId: string) {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.account });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.profile(riderId) });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.riderLists, refetchType: 'none' });
+  // A response in flight may predate the change.
+  void queryClient.refetchQueries({ queryKey: queryKeys.riderLists, fetchStatus: 'fetching' });
+}
