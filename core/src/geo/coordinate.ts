@@ -9,3 +9,8 @@ export type Segments<Point extends Coordinate = Coordinate> = readonly (readonly
 
 /** GeoJSON order. */
 export type BoundingBox = [west: number, south: number, east: number, north: number];
+
+/** False for NaN too. */
+export function isValidCoordinate({ lat, lng }: Coordinate): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
