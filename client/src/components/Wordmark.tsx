@@ -14,6 +14,7 @@ export function Wordmark() {
             stroke={colors.onAccent}
             strokeWidth={BRAND_MARK.strokeWidth}
             strokeLinecap="round"
+            strokeLinejoin="round"
             fill="none"
           />
           <Circle {...BRAND_MARK.endPoint} fill={colors.onAccent} />
