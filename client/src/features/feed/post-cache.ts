@@ -10,7 +10,11 @@ export type CachedPost = Post | null;
 type PostPredicate = (post: PostCard) => boolean;
 
 function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]) {
-  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of keys) {
+    // invalidateQueries does not restart a first fetch, whose response may predate the change.
+    void queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 function updateCard(queryClient: QueryClient, postId: string, update: (card: PostCard) => PostCard) {

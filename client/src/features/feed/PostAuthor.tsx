@@ -1,0 +1,31 @@
+import type { PostCard } from '@bendline/core/schemas/post';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatRelativeTime } from '../../format/dates';
+
+export function PostAuthor({ post, className = '' }: { post: PostCard; className?: string }) {
+  const { author, bikeName, createdAt, visibility } = post;
+  return (
+    <Touchable
+      onPress={() => router.navigate(`/rider/${author.id}`)}
+      className={`flex-row items-center gap-3 ${className}`}
+    >
+      <Avatar rider={author} />
+      <View className="flex-1">
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {author.displayName}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {formatRelativeTime(createdAt)}
+          {bikeName !== null && ` · ${bikeName}`}
+        </Text>
+      </View>
+      {visibility === 'followers' && <Pill icon={Users} label="Followers" />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,61 @@
+import type { PostCard } from '@bendline/core/schemas/post';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Images from 'lucide-react-native/icons/images';
+import { View } from 'react-native';
+import { IconDisc } from '../../components/Icon';
+import { Photo } from '../../components/Photo';
+import { Pill } from '../../components/Pill';
+import { BendsPill } from '../../components/route/BendsPill';
+import { RouteThumbnail } from '../../components/route/RouteThumbnail';
+import { Text } from '../../components/Text';
+import { ContourBackground } from './ContourBackground';
+
+type PostMediaProps = Pick<PostCard, 'thumbnailRoute' | 'distanceM' | 'bends' | 'photoUrl' | 'photoCount'>;
+
+function RoutePicture({ route }: { route: string[] }) {
+  if (route.length > 0)
+    return <RouteThumbnail route={route} strokeWidth={3} className="flex-1 px-6 pb-4 pt-10" />;
+  return (
+    <View className="flex-1 items-center justify-center gap-3">
+      <View className="rounded-full border-2 border-dashed border-accentText p-3">
+        <IconDisc icon={EyeOff} size={72} />
+      </View>
+      <Text variant="bodyStrong">Route hidden</Text>
+    </View>
+  );
+}
+
+function RouteInset({ route }: { route: string[] }) {
+  if (route.length === 0)
+    return <Pill icon={EyeOff} label="Route hidden" className="absolute left-2 top-2" />;
+  return (
+    <RouteThumbnail
+      route={route}
+      strokeWidth={5}
+      className="absolute bottom-2 left-2 h-28 w-28 rounded-control border border-border bg-translucent p-1.5"
+    />
+  );
+}
+
+/** The route and the first photo. Its height is fixed, so the layout does not shift when the photo loads. */
+export function PostMedia({ thumbnailRoute, distanceM, bends, photoUrl, photoCount }: PostMediaProps) {
+  return (
+    <View className="h-60 overflow-hidden rounded-panel border border-border bg-page">
+      {photoUrl === null ? (
+        <>
+          <ContourBackground seed={distanceM} />
+          <RoutePicture route={thumbnailRoute} />
+        </>
+      ) : (
+        <>
+          <Photo url={photoUrl} size="card" className="flex-1 bg-border" />
+          <RouteInset route={thumbnailRoute} />
+        </>
+      )}
+      {thumbnailRoute.length > 0 && <BendsPill bends={bends} className="absolute left-2 top-2 max-w-[90%]" />}
+      {photoCount > 1 && (
+        <Pill icon={Images} label={`+${photoCount - 1}`} className="absolute bottom-2 right-2" />
+      )}
+    </View>
+  );
+}
