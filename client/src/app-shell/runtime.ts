@@ -7,6 +7,8 @@ import { createLocalDatabase } from '../db/local-database';
 import { MIGRATIONS } from '../db/migrations';
 import { createSessionStore } from '../features/auth/session-store';
 import { useSettings } from '../features/settings/settings-store';
+import { invalidateRideQueries, invalidateServerQueries } from '../features/sync/query-invalidation';
+import { createRideSync } from '../features/sync/ride-sync';
 import type { Services } from '../services/services';
 
 export type Runtime = ReturnType<typeof createRuntime>;
@@ -27,11 +29,22 @@ export function createRuntime(services: Services) {
     if (sessionStore.getSession()?.token === rejectedToken) void sessionStore.clearSession();
   }
 
-  const api = createApiClient({
-    apiUrl: services.apiUrl,
-    getToken: () => sessionStore.getSession()?.token,
-    onUnauthorized: handleUnauthorized,
+  const apiOptions = { apiUrl: services.apiUrl, onUnauthorized: handleUnauthorized };
+  const api = createApiClient({ ...apiOptions, getToken: () => sessionStore.getSession()?.token });
+
+  const { rideStore, uploadQueue, rideDownloader } = createRideSync({
+    ...services,
+    database,
+    getSession: sessionStore.getSession,
+    watchSession: sessionStore.state.subscribe,
+    createApi: (token) => createApiClient({ ...apiOptions, getToken: () => token }),
+    onJobCompleted(job, result) {
+      // The query cache belongs to the signed-in account, which can change while a job is in flight.
+      if (job.accountId === sessionStore.getSession()?.userId)
+        invalidateServerQueries(queryClient, job, result);
+    },
   });
+  rideStore.watchChanges((rideIds) => invalidateRideQueries(queryClient, rideIds));
 
   return {
     services,
@@ -39,6 +52,9 @@ export function createRuntime(services: Services) {
     database,
     sessionStore,
     api,
+    rideStore,
+    uploadQueue,
+    rideDownloader,
     /** Loads what the first paint needs, without using the network. */
     async loadStoredState() {
       await Promise.all([useSettings.persist.rehydrate(), sessionStore.restoreSession()]);
