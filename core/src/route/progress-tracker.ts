@@ -1,0 +1,126 @@
+import { computeBearingDeg } from '../geo/bearing';
+import type { Coordinate, Segments } from '../geo/coordinate';
+import { computeDistanceM } from '../geo/distance';
+import { computeAlignment, findPasses, rankPasses, type Hypothesis, type Movement } from './pass-selection';
+import {
+  createRouteIndex,
+  matchEdges,
+  type RouteEdge,
+  type RouteIndex,
+  type RouteMatch,
+} from './route-index';
+
+const MAX_OFFSET_M = 50;
+// Shorter movements give no reliable direction.
+const MIN_MOVEMENT_M = 12;
+// Over a longer gap between positions, the straight line says nothing about the current direction.
+const MAX_MOVEMENT_M = 200;
+const FINISH_TOLERANCE_M = 30;
+const WRONG_WAY_DISTANCE_M = 150;
+const LOOP_CLOSING_LENGTH_M = 1000;
+const EDGE_CACHE_RADIUS_M = 100;
+
+export interface RouteProgress {
+  status: 'waiting' | 'onRoute' | 'offRoute' | 'wrongWay' | 'finished';
+  lengthM: number;
+  completedM: number;
+  /** While off the route: the nearest point of it. */
+  rejoin: { coordinate: Coordinate; distanceM: number; bearingDeg: number } | null;
+}
+
+export interface ProgressTracker {
+  getProgress(): RouteProgress;
+  updatePosition(position: Coordinate): RouteProgress;
+}
+
+/** Queries the index only after the position has moved EDGE_CACHE_RADIUS_M. */
+function createCachedMatcher(index: RouteIndex) {
+  let cache: { center: Coordinate; edges: RouteEdge[] } | undefined;
+  return function matchPosition(position: Coordinate): RouteMatch[] {
+    if (!cache || computeDistanceM(cache.center, position) > EDGE_CACHE_RADIUS_M) {
+      cache = {
+        center: position,
+        edges: index.findNearbyEdges(position, EDGE_CACHE_RADIUS_M + MAX_OFFSET_M),
+      };
+    }
+    return matchEdges(cache.edges, position);
+  };
+}
+
+function measureMovement(from: Coordinate | undefined, to: Coordinate): Movement {
+  if (!from) return { distanceM: 0, bearingDeg: null };
+  const distanceM = computeDistanceM(from, to);
+  return { distanceM, bearingDeg: distanceM > MAX_MOVEMENT_M ? null : computeBearingDeg(from, to) };
+}
+
+function findRejoinPoint(matches: RouteMatch[], position: Coordinate): RouteProgress['rejoin'] {
+  const { coordinate } = matches.reduce((nearest, match) =>
+    match.offsetM < nearest.offsetM ? match : nearest,
+  );
+  return {
+    coordinate,
+    distanceM: computeDistanceM(position, coordinate),
+    bearingDeg: computeBearingDeg(position, coordinate),
+  };
+}
+
+/** `initialCompletedM` resumes from stored progress. */
+export function createProgressTracker(segments: Segments, initialCompletedM = 0): ProgressTracker {
+  const index = createRouteIndex(segments);
+  const { lengthM } = index;
+  const matchPosition = createCachedMatcher(index);
+  const closingLengthM = Math.min(LOOP_CLOSING_LENGTH_M, lengthM / 4);
+  const isLoop = computeDistanceM(index.start, index.end) < closingLengthM;
+
+  let progress: RouteProgress = {
+    status: initialCompletedM >= lengthM ? 'finished' : 'waiting',
+    lengthM,
+    completedM: initialCompletedM,
+    rejoin: null,
+  };
+  let hypotheses: Hypothesis[] = [{ alongM: initialCompletedM, cost: 0 }];
+  let previousPosition: Coordinate | undefined;
+  let wrongWayM = 0;
+
+  // A rider who reaches a loop's start by its closing stretch has not finished it.
+  function isApproachToStart({ alongM }: RouteMatch): boolean {
+    return isLoop && progress.completedM < closingLengthM && alongM > lengthM - closingLengthM;
+  }
+
+  function computeProgress(position: Coordinate, movement: Movement): RouteProgress {
+    const matches = matchPosition(position);
+    const passes = findPasses(matches, MAX_OFFSET_M);
+    const ranked = rankPasses(
+      hypotheses,
+      passes.filter((pass) => !isApproachToStart(pass)),
+      movement,
+    );
+    const currentPass = ranked[0] ?? passes[0];
+    if (!currentPass) return { ...progress, status: 'offRoute', rejoin: findRejoinPoint(matches, position) };
+
+    if (ranked.length > 0) hypotheses = ranked;
+    wrongWayM = computeAlignment(currentPass, movement) < 0 ? wrongWayM + movement.distanceM : 0;
+    const completedM = ranked[0]?.alongM ?? progress.completedM;
+    if (lengthM - completedM <= FINISH_TOLERANCE_M)
+      return { status: 'finished', lengthM, completedM: lengthM, rejoin: null };
+    return {
+      status: wrongWayM > WRONG_WAY_DISTANCE_M ? 'wrongWay' : 'onRoute',
+      lengthM,
+      completedM,
+      rejoin: null,
+    };
+  }
+
+  return {
+    getProgress: () => progress,
+    updatePosition(position) {
+      const movement = measureMovement(previousPosition, position);
+      const hasMoved = !previousPosition || movement.distanceM >= MIN_MOVEMENT_M;
+      if (hasMoved && progress.status !== 'finished') {
+        previousPosition = position;
+        progress = computeProgress(position, movement);
+      }
+      return progress;
+    },
+  };
+}

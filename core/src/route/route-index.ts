@@ -1,0 +1,96 @@
+import Flatbush from 'flatbush';
+import { computeBearingDeg } from '../geo/bearing';
+import type { Coordinate, Segments } from '../geo/coordinate';
+import { computeDistanceM, RADIANS_PER_DEGREE } from '../geo/distance';
+import { createLocalProjection, METERS_PER_DEGREE } from '../geo/local-plane';
+import { projectCoordinate } from '../geo/mercator';
+import { interpolateCoordinate } from '../geo/resample';
+import { simplifyLine } from '../geo/simplify';
+
+// Bounds the number of edges near any position, however densely the line was sampled.
+const SIMPLIFY_TOLERANCE_M = 3;
+const DISTANT_EDGE_COUNT = 8;
+
+interface RouteVertex extends Coordinate {
+  /** Distance from the start along the original line. Gaps between segments add nothing. */
+  alongM: number;
+}
+
+export interface RouteEdge {
+  from: RouteVertex;
+  to: RouteVertex;
+  bearingDeg: number;
+}
+
+/** The point of one edge that is closest to a position. */
+export interface RouteMatch {
+  edge: RouteEdge;
+  coordinate: Coordinate;
+  alongM: number;
+  offsetM: number;
+}
+
+export type RouteIndex = ReturnType<typeof createRouteIndex>;
+
+function buildEdges(segments: Segments): RouteEdge[] {
+  let alongM = 0;
+  return segments.flatMap((segment) => {
+    const vertices = segment.map((point, index) => {
+      alongM += computeDistanceM(segment[index - 1] ?? point, point);
+      return { lat: point.lat, lng: point.lng, alongM };
+    });
+    return simplifyLine(vertices, SIMPLIFY_TOLERANCE_M).flatMap((to, index, line) => {
+      const from = line[index - 1];
+      return from ? { from, to, bearingDeg: computeBearingDeg(from, to) } : [];
+    });
+  });
+}
+
+export function matchEdges(edges: readonly RouteEdge[], position: Coordinate): RouteMatch[] {
+  const project = createLocalProjection(position);
+  return edges.map((edge) => {
+    const from = project(edge.from);
+    const to = project(edge.to);
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
+    const fraction = Math.max(0, Math.min(1, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy || 1)));
+    return {
+      edge,
+      coordinate: interpolateCoordinate(edge.from, edge.to, fraction),
+      alongM: edge.from.alongM * (1 - fraction) + edge.to.alongM * fraction,
+      offsetM: Math.hypot(from.x + dx * fraction, from.y + dy * fraction),
+    };
+  });
+}
+
+/** Throws RangeError unless a segment has at least two points. */
+export function createRouteIndex(segments: Segments) {
+  const edges = buildEdges(segments);
+  const start = edges[0]?.from;
+  const end = edges.at(-1)?.to;
+  if (!start || !end) throw new RangeError('segments must contain a segment with at least two points');
+
+  const tree = new Flatbush(edges.length);
+  for (const edge of edges) {
+    const from = projectCoordinate(edge.from, start.lng);
+    const to = projectCoordinate(edge.to, start.lng);
+    tree.add(Math.min(from.x, to.x), Math.min(from.y, to.y), Math.max(from.x, to.x), Math.max(from.y, to.y));
+  }
+  tree.finish();
+
+  return {
+    start,
+    end,
+    lengthM: end.alongM,
+    /** In route order: all edges within `radiusM` of `position`, and the nearest few beyond it. */
+    findNearbyEdges(position: Coordinate, radiusM: number): RouteEdge[] {
+      const { x, y } = projectCoordinate(position, start.lng);
+      const radius = radiusM / (360 * METERS_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE));
+      const indexes = new Set([
+        ...tree.search(x - radius, y - radius, x + radius, y + radius),
+        ...tree.neighbors(x, y, DISTANT_EDGE_COUNT),
+      ]);
+      return [...indexes].sort((a, b) => a - b).flatMap((index) => edges[index] ?? []);
+    },
+  };
+}
