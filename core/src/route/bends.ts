@@ -6,7 +6,10 @@ import type { BendStats } from '../schemas/ride';
 import { computeHeadingProfile, SAMPLE_SPACING_M } from './heading-profile';
 
 const MIN_BEND_ANGLE_DEG = 32;
-const MAX_BEND_RADIUS_M = 450;
+const MAX_BEND_RADIUS_M = 500;
+const MIN_STRAIGHT_LENGTH_M = 75;
+const MIN_STRAIGHT_RADIUS_M = 750;
+const STRAIGHT_TO_BEND_RADIUS_RATIO = 2.5;
 const HEADING_TOLERANCE_DEG = 9;
 // A line that stays within this distance of its start is a parked phone drifting.
 const MIN_EXTENT_M = 100;
@@ -16,8 +19,14 @@ const PROFILE_WINDOW_EDGE_COUNT = 256;
 // Stops two corners on a trip round the block from rating as very twisty.
 const MIN_RATED_LENGTH_KM = 3;
 
+interface Arc {
+  /** Positive for a right turn. */
+  turnDeg: number;
+  lengthM: number;
+}
+
 /** Fits the heading profile with straight pieces, which are the road's arcs and straights. */
-function fitArcs(headingsDeg: number[]): { turnDeg: number; lengthM: number }[] {
+function fitArcs(headingsDeg: number[]): Arc[] {
   // Stretching x makes the library's perpendicular tolerance a tolerance on heading alone.
   const stretch = 1000;
   const profile = headingsDeg.map((y, index) => ({ x: index * stretch, y }));
@@ -31,20 +40,41 @@ function fitArcs(headingsDeg: number[]): { turnDeg: number; lengthM: number }[] 
   });
 }
 
+function computeRadiusM({ turnDeg, lengthM }: Arc): number {
+  return lengthM / Math.abs(turnDeg * RADIANS_PER_DEGREE);
+}
+
+function hasBendAngle({ turnDeg }: Arc): boolean {
+  return Math.abs(turnDeg) >= MIN_BEND_ANGLE_DEG;
+}
+
+function isStraightAfterBend(arc: Arc, bend: Arc): boolean {
+  const radiusM = computeRadiusM(arc);
+  // Smoothing spreads a tight bend into the straight after it, which then looks slightly curved.
+  const isFlatterThanBend =
+    hasBendAngle(bend) && radiusM > computeRadiusM(bend) * STRAIGHT_TO_BEND_RADIUS_RATIO;
+  return arc.lengthM >= MIN_STRAIGHT_LENGTH_M && (radiusM > MIN_STRAIGHT_RADIUS_M || isFlatterThanBend);
+}
+
 function countBends(points: readonly Coordinate[]): number {
   const [origin] = points;
   if (!origin || points.every((point) => computeDistanceM(origin, point) < MIN_EXTENT_M)) return 0;
 
-  let count = 0;
-  let bendAngleDeg = 0;
-  for (const { turnDeg, lengthM } of fitArcs(computeHeadingProfile(points))) {
-    const isCurved = lengthM / Math.abs(turnDeg * RADIANS_PER_DEGREE) <= MAX_BEND_RADIUS_M;
-    const previousAngleDeg = isCurved && turnDeg * bendAngleDeg > 0 ? bendAngleDeg : 0;
-    bendAngleDeg = isCurved ? previousAngleDeg + turnDeg : 0;
-    if (Math.abs(previousAngleDeg) < MIN_BEND_ANGLE_DEG && Math.abs(bendAngleDeg) >= MIN_BEND_ANGLE_DEG)
-      count += 1;
+  const bends: Arc[] = [];
+  let bend: Arc | undefined;
+  for (const arc of fitArcs(computeHeadingProfile(points))) {
+    const isCurved = computeRadiusM(arc) <= MAX_BEND_RADIUS_M;
+    if (bend && isStraightAfterBend(arc, bend)) {
+      bend = undefined;
+    } else if (bend && arc.turnDeg * bend.turnDeg > 0) {
+      bend.turnDeg += arc.turnDeg;
+      bend.lengthM += arc.lengthM;
+    } else if (isCurved) {
+      bend = arc;
+      bends.push(bend);
+    }
   }
-  return count;
+  return bends.filter(hasBendAngle).length;
 }
 
 function rateBendDensity(bendsPerKm: number): BendStats['rating'] {
