@@ -58,3 +58,33 @@ export function defineRoute<E extends Endpoint>(endpoint: E, handler: Handler<E,
     },
   };
 }
+
+/** A route whose effect other riders see under the caller's name, so it needs a profile. */
+export function defineProfileRoute<E extends Endpoint>(
+  endpoint: E,
+  handler: Handler<E, SessionContext<E>>,
+): Route {
+  return defineRoute(endpoint, (parts, context) => {
+    if (!context.hasProfile) throw new ApiError(403, 'profile_required', 'Choose a name and handle first.');
+    return handler(parts, context);
+  });
+}
+
+/**
+ * A read that takes one database round trip. `handler` must authenticate `tokenHash` within its
+ * query, and returns the reply as JSON text.
+ */
+export function defineSingleQueryRoute<E extends Endpoint & { method: 'get' }>(
+  endpoint: E,
+  handler: (parts: ServerParts, context: ParsedRequest<E> & { tokenHash: Buffer }) => Promise<string>,
+): Route {
+  return {
+    endpoint,
+    async handleRequest(parts, request, response) {
+      const tokenHash = readTokenHash(request);
+      const input = await parseRequest(endpoint, request, response);
+      const json = await handler(parts, { ...input, tokenHash });
+      response.setHeader('Content-Type', 'application/json; charset=utf-8').end(json);
+    },
+  };
+}

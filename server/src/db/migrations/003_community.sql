@@ -240,17 +240,17 @@ $$;
 CREATE TRIGGER copy_bike_to_posts AFTER UPDATE OF bike_id ON rides
   FOR EACH ROW WHEN (OLD.bike_id IS DISTINCT FROM NEW.bike_id) EXECUTE FUNCTION copy_bike_to_posts();
 
-CREATE FUNCTION insert_tombstones() RETURNS trigger
+-- A deleted account leaves no tombstones, and the comments of a deleted post need none.
+CREATE FUNCTION insert_tombstone() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-  -- A deleted account leaves no tombstones.
-  INSERT INTO tombstones (author_id, id)
-  SELECT author_id, id FROM deleted_rows WHERE (SELECT true FROM users WHERE users.id = author_id)
+  IF TG_TABLE_NAME = 'comments' THEN
+    IF NOT EXISTS (SELECT FROM posts WHERE id = OLD.post_id) THEN RETURN NULL; END IF;
+  END IF;
+  INSERT INTO tombstones (author_id, id) SELECT id, OLD.id FROM users WHERE id = OLD.author_id
   ON CONFLICT DO NOTHING;
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER insert_tombstones AFTER DELETE ON posts REFERENCING OLD TABLE AS deleted_rows
-  EXECUTE FUNCTION insert_tombstones();
-CREATE TRIGGER insert_tombstones AFTER DELETE ON comments REFERENCING OLD TABLE AS deleted_rows
-  EXECUTE FUNCTION insert_tombstones();
+CREATE TRIGGER insert_tombstone AFTER DELETE ON posts FOR EACH ROW EXECUTE FUNCTION insert_tombstone();
+CREATE TRIGGER insert_tombstone AFTER DELETE ON comments FOR EACH ROW EXECUTE FUNCTION insert_tombstone();

@@ -1,0 +1,89 @@
+import { PAGE_SIZE } from '@bendline/core/limits';
+import type { FeedScope } from '@bendline/core/schemas/post';
+import type { Queryable } from './database';
+import { PAGE_ROW_LIMIT, parseTimeCursor } from './keyset';
+import { buildPostCardRowsSql } from './post-card-sql';
+
+// docs/feeds.md explains these queries. $1 is the token hash, and ($2, $3) is the cursor.
+const VIEWER_ID = 'session.user_id';
+const BEFORE_CURSOR = '(created_at, id) < ($2, $3)';
+const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
+const MIN_FOLLOWING_FOR_SCAN = 1000;
+
+const COMMUNITY_POSTS_SQL = `
+  SELECT * FROM visible_posts(${VIEWER_ID})
+  WHERE visibility = 'public' AND ${BEFORE_CURSOR}
+  ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
+
+const HAS_VISIBLE_AUTHOR = `(SELECT true FROM visible_riders(${VIEWER_ID}) AS rider WHERE rider.id = author_id)`;
+
+// Reads at most one post per followed rider, so a scan that finds no full page at worst doubles the cost.
+const SCANNED_POSTS_SQL = `
+  SELECT id, created_at FROM (
+    SELECT id, created_at, author_id FROM posts WHERE ${BEFORE_CURSOR} ${NEWEST_FIRST}
+    LIMIT (
+      SELECT CASE WHEN following_count >= ${MIN_FOLLOWING_FOR_SCAN} THEN following_count ELSE 0 END
+      FROM users WHERE id = ${VIEWER_ID}
+    )
+  ) AS recent_post
+  WHERE (SELECT ${HAS_VISIBLE_AUTHOR} FROM follows WHERE follower_id = ${VIEWER_ID} AND followee_id = author_id)
+  ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
+
+// A page of N posts comes from the N followed riders whose latest posts are the newest.
+const LATEST_POSTS_SQL = `
+  SELECT * FROM (
+    SELECT post.* FROM follows, LATERAL (
+      SELECT id, created_at, author_id FROM posts
+      WHERE author_id = followee_id AND ${BEFORE_CURSOR} ${NEWEST_FIRST} LIMIT 1
+    ) AS post
+    WHERE follower_id = ${VIEWER_ID} ${NEWEST_FIRST}
+  ) AS latest_post
+  WHERE ${HAS_VISIBLE_AUTHOR}
+  ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
+
+const MERGED_POSTS_SQL = `
+  WITH latest_posts AS (${LATEST_POSTS_SQL}),
+  oldest_needed AS (
+    SELECT CASE count(*) WHEN ${PAGE_ROW_LIMIT} THEN min(created_at) ELSE '-infinity' END FROM latest_posts
+  )
+  SELECT post.* FROM latest_posts, LATERAL (
+    SELECT id, created_at FROM posts
+    WHERE author_id = latest_posts.author_id AND ${BEFORE_CURSOR} AND created_at >= (TABLE oldest_needed)
+    ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}
+  ) AS post
+  ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
+
+const FRIENDS_POSTS_SQL = `
+  WITH scanned_posts AS (${SCANNED_POSTS_SQL}),
+  is_scan_full AS (SELECT count(*) = ${PAGE_ROW_LIMIT} FROM scanned_posts),
+  page_posts AS (
+    SELECT id FROM scanned_posts WHERE (TABLE is_scan_full)
+    UNION ALL
+    SELECT id FROM (${MERGED_POSTS_SQL}) AS merged_posts WHERE NOT (TABLE is_scan_full)
+  )
+  SELECT post.* FROM page_posts, LATERAL (
+    SELECT * FROM visible_posts(${VIEWER_ID}) WHERE id = page_posts.id LIMIT 1
+  ) AS post`;
+
+function buildFeedSql(postsSql: string): string {
+  return `SELECT row_to_json(page)::text AS "pageJson"
+    FROM find_session($1) AS session, LATERAL (
+      SELECT coalesce((array_agg(item))[1:${PAGE_SIZE}], '{}') AS items,
+        CASE WHEN count(*) > ${PAGE_SIZE} THEN (array_agg(cursor))[${PAGE_SIZE}] END AS "nextCursor"
+      FROM (${buildPostCardRowsSql(postsSql, VIEWER_ID)}) AS card_rows
+    ) AS page`;
+}
+
+const FEED_SQL: Record<FeedScope, string> = {
+  community: buildFeedSql(COMMUNITY_POSTS_SQL),
+  friends: buildFeedSql(FRIENDS_POSTS_SQL),
+};
+
+/** A `Page<PostCard>` as JSON text, or undefined if `tokenHash` matches no session. */
+export async function findFeedPageJson(db: Queryable, tokenHash: Buffer, scope: FeedScope, cursor?: string) {
+  const [row] = await db.query<{ pageJson: string }>(FEED_SQL[scope], [
+    tokenHash,
+    ...parseTimeCursor(cursor),
+  ]);
+  return row?.pageJson;
+}

@@ -1,0 +1,37 @@
+import type { FeedScope } from '@bendline/core/schemas/post';
+import { findFeedPageJson } from '../db/feed.db';
+import * as profilePostDb from '../db/profile-post.db';
+import type { ServerParts } from '../server-parts';
+import { createUnauthorizedError } from './auth.service';
+import { requireVisibleRider } from './social-access.service';
+
+export async function getFeedPageJson(
+  { database }: ServerParts,
+  tokenHash: Buffer,
+  scope: FeedScope,
+  cursor?: string,
+) {
+  const pageJson = await findFeedPageJson(database, tokenHash, scope, cursor);
+  if (pageJson === undefined) throw createUnauthorizedError();
+  return pageJson;
+}
+
+export async function listRiderPosts(
+  { database }: ServerParts,
+  viewerId: string,
+  riderId: string,
+  cursor?: string,
+) {
+  await requireVisibleRider(database, viewerId, riderId);
+  return profilePostDb.listProfilePosts(database, viewerId, riderId, cursor);
+}
+
+export async function listRiderPhotos(
+  { database }: ServerParts,
+  viewerId: string,
+  riderId: string,
+  cursor?: string,
+) {
+  await requireVisibleRider(database, viewerId, riderId);
+  return profilePostDb.listProfilePhotos(database, viewerId, riderId, cursor);
+}
