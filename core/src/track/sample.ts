@@ -1,0 +1,28 @@
+import type { Coordinate } from '../geo/coordinate';
+import { computeDistanceM } from '../geo/distance';
+
+/** A usable fix inside the track pipeline, with its position rounded to 5 decimals. */
+export interface Sample extends Coordinate {
+  index: number;
+  /** Distance from the sample at `index - 1`. */
+  stepM: number;
+  timeMs: number;
+  reportedSpeedMps: number | null;
+  accuracyM: number | null;
+}
+
+/** One step of the track pipeline. It passes samples on in order, and may delay or drop them. */
+export interface TrackStage {
+  addSample: (sample: Sample) => void;
+  /** Decides on every delayed sample, then ends the segment in the next stage. */
+  endSegment: () => void;
+}
+
+/** Reuses `stepM` for consecutive samples, so that the stages share one haversine per fix. */
+export function getDistanceM(from: Sample, to: Sample): number {
+  return to.index === from.index + 1 ? to.stepM : computeDistanceM(from, to);
+}
+
+export function getSpeedMps(from: Sample, to: Sample): number {
+  return (getDistanceM(from, to) * 1000) / (to.timeMs - from.timeMs);
+}
