@@ -1,0 +1,82 @@
+import { createRideStatus, type RideEvent } from '@bendline/core/track/ride-state';
+import type { StoreApi } from 'zustand/vanilla';
+import { startRecorderLifecycle } from './recorder-lifecycle';
+import { createRecorderRuntime } from './recorder-runtime';
+import type { RecorderActions, RecorderDependencies, RecorderState } from './recorder-types';
+import type { Recording } from './recording';
+import { createRecordingPhotos } from './recording-photos';
+
+export interface Recorder extends RecorderActions {
+  store: StoreApi<RecorderState>;
+}
+
+/** Create one at start-up, outside React: background fixes can arrive with no screen mounted. */
+export function createRecorder(dependencies: RecorderDependencies): Recorder {
+  const { system, createId } = dependencies;
+  const runtime = createRecorderRuntime(dependencies);
+  const { repository, gpsMonitor, getAccountId, runUpdate } = runtime;
+  const photos = createRecordingPhotos(dependencies);
+  startRecorderLifecycle(dependencies, runtime, (recording) => photos.recoverCameraPhoto(recording));
+
+  /** Resolves to undefined if the account has no unsaved ride. */
+  function updateRecording<Result>(
+    update: (recording: Recording) => Result | Promise<Result>,
+    accountId = getAccountId(),
+  ): Promise<Result | undefined> {
+    return runUpdate(() => {
+      const recording = repository.findByAccount(accountId);
+      return recording && update(recording);
+    });
+  }
+
+  function addRecording(bikeId: string | null) {
+    const accountId = getAccountId();
+    if (!accountId || repository.findByAccount(accountId)) return;
+    const status = createRideStatus(system.getCurrentTimeMs());
+    repository.addRecording({
+      accountId,
+      ride: { id: createId(), status, needsRecovery: false, bikeId, draft: null, photos: [] },
+      segmentStartsMs: [status.startedAtMs],
+      pendingPhotoTag: null,
+    });
+  }
+
+  function applyEvent(event: RideEvent) {
+    return updateRecording((recording) => recording.applyEvent(event, system.getCurrentTimeMs()));
+  }
+
+  async function discardRecording(recording: Recording) {
+    await repository.removeRecording(recording);
+    await photos.deletePhotoFiles(recording);
+  }
+
+  async function completeRecording(recording: Recording) {
+    if (recording.ride.status.state === 'finished') await repository.removeRecording(recording);
+  }
+
+  return {
+    store: runtime.store,
+    startPreview: runtime.startPreview,
+    subscribeToFixes: runtime.subscribeToFixes,
+
+    startRide: (bikeId) => runUpdate(() => addRecording(bikeId)),
+    pauseRide: () => applyEvent('pause'),
+    resumeRide: () => applyEvent('resume'),
+    finishRide: () => applyEvent('finish'),
+    discardRide: () => updateRecording(discardRecording),
+    setBike: (bikeId) => updateRecording((recording) => recording.updateRide({ bikeId })),
+    saveDraft: (draft) => updateRecording((recording) => recording.updateRide({ draft })),
+
+    preparePhoto: async () =>
+      (await updateRecording((recording) =>
+        photos.preparePhoto(recording, gpsMonitor.getAccuratePosition()),
+      )) ?? false,
+    addCameraPhoto: (image) => updateRecording((recording) => photos.addCameraPhoto(recording, image)),
+    addLibraryPhotos: (images) => updateRecording((recording) => photos.addLibraryPhotos(recording, images)),
+    removePhoto: (photoId) => updateRecording((recording) => photos.removePhoto(recording, photoId)),
+
+    loadFinishedRide: async () => (await updateRecording((recording) => recording.toFinishedRide())) ?? null,
+    completeRide: () => updateRecording(completeRecording),
+    deleteAccountData: (accountId) => updateRecording(discardRecording, accountId),
+  };
+}
