@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 import type { Mailer } from './adapters/mailer';
+import type { MediaStorage } from './adapters/media-storage';
+import type { WorkerPool } from './adapters/worker-pool';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import type { RateLimiters } from './db/rate-limit.db';
@@ -10,4 +12,6 @@ export interface ServerParts {
   database: Database;
   rateLimiters: RateLimiters;
   mailer: Mailer;
+  mediaStorage: MediaStorage;
+  workerPool: WorkerPool;
 }

@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { createLogger } from './adapters/logger';
 import { createSmtpMailer } from './adapters/mailer';
+import { openMediaDirectory } from './adapters/media-storage';
+import { createWorkerPool } from './adapters/worker-pool';
 import type { Settings } from './config/settings';
 import { createServer } from './create-server';
 import { createDatabase, createPool } from './db/database';
@@ -30,6 +32,8 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
     database: createDatabase(pool),
     rateLimiters: createRateLimiters(pool, settings.WRITES_PER_MINUTE),
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mediaStorage: await openMediaDirectory(settings.MEDIA_DIR),
+    workerPool: createWorkerPool(),
   };
 
   const httpServer = createServer(parts).listen(settings.PORT, settings.HOST);
@@ -43,6 +47,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
       const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(httpServer.close(), 'close');
       clearTimeout(timeout);
+      await parts.workerPool.stopWorkers();
       await pool.end();
     },
   };

@@ -4,9 +4,13 @@ export const idSchema = z.guid('That is not a valid id.').toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const userIdParamsSchema = z.object({ userId: idSchema });
 
+// PostgreSQL rejects a UTC offset of 16 hours or more, and a very long fraction.
+const UNSTORABLE_TIME = /[+-](1[6-9]|2\d):\d\d$|\.\d{10}/;
+
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'Give the time in ISO 8601 form.', abort: true })
-  .refine((value) => value >= '1970' && value < '2200', 'The time must be between the years 1970 and 2199.');
+  .refine((value) => value >= '1970' && value < '2200', 'The time must be between the years 1970 and 2199.')
+  .refine((value) => !UNSTORABLE_TIME.test(value), 'Give the time in ISO 8601 form.');
 
 export const latitudeSchema = z.number('Latitude must be between -90 and 90.').min(-90).max(90);
 export const longitudeSchema = z.number('Longitude must be between -180 and 180.').min(-180).max(180);

@@ -81,3 +81,10 @@ export async function requireSession({ database }: ServerParts, tokenHash: Buffe
 export async function deleteSession({ database }: ServerParts, tokenHash: Buffer) {
   await authDb.deleteSession(database, tokenHash);
 }
+
+/** Removes the rows that are keyed by `email` instead of by a user id. */
+export async function clearSignInState({ database, rateLimiters }: ServerParts, email: string) {
+  const emailHash = hashText(email);
+  await authDb.deleteSignInCode(database, emailHash);
+  await rateLimiters.codesPerEmail.resetCount(emailHash.toString('hex'));
+}

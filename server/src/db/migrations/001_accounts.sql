@@ -1,7 +1,7 @@
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
-  -- handle and display_name are null until profile setup.
+  -- Null until profile setup.
   handle text UNIQUE,
   display_name text,
   bio text,
@@ -15,7 +15,7 @@ CREATE TABLE users (
   total_distance_m numeric NOT NULL DEFAULT 0,
   suspended_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  CONSTRAINT users_profile_complete CHECK ((handle IS NULL) = (display_name IS NULL))
+  CONSTRAINT users_profile_complete CHECK (handle IS NULL OR display_name IS NOT NULL)
 );
 
 CREATE TABLE sessions (
@@ -48,11 +48,31 @@ CREATE TABLE rate_limits (
 CREATE TABLE images (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Names the files. Not the id, so concurrent uploads of one id cannot overwrite each other.
+  storage_key uuid NOT NULL DEFAULT gen_random_uuid(),
   width integer NOT NULL,
   height integer NOT NULL,
+  -- Null once the image is attached to a profile, bike or ride.
+  expires_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON images (owner_id);
+CREATE INDEX ON images (expires_at) WHERE expires_at IS NOT NULL;
 
 ALTER TABLE users ADD FOREIGN KEY (avatar_image_id) REFERENCES images ON DELETE SET NULL;
 CREATE INDEX ON users (avatar_image_id) WHERE avatar_image_id IS NOT NULL;
+
+-- Every storage key that may have files but has no images row: an upload in progress, or a deleted
+-- image. A row outlives a crash, so the files are removed without scanning the media directory.
+CREATE TABLE file_removals (
+  storage_key uuid PRIMARY KEY,
+  due_at timestamptz NOT NULL DEFAULT now()
+);
+
+CREATE FUNCTION schedule_file_removal() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO file_removals (storage_key) VALUES (OLD.storage_key);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER schedule_file_removal AFTER DELETE ON images
+FOR EACH ROW EXECUTE FUNCTION schedule_file_removal();

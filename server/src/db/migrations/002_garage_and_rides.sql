@@ -8,6 +8,8 @@ CREATE TABLE bikes (
   engine_cc integer,
   sort_index integer NOT NULL,
   cover_image_id uuid,
+  ride_count integer NOT NULL DEFAULT 0,
+  total_distance_m numeric NOT NULL DEFAULT 0,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON bikes (owner_id, sort_index);
@@ -60,3 +62,49 @@ CREATE TABLE ride_photos (
 );
 CREATE INDEX ON ride_photos (ride_id, taken_at);
 CREATE INDEX ON ride_photos (image_id);
+
+CREATE TABLE user_badges (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  code text NOT NULL,
+  earned_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, code)
+);
+
+-- Triggers maintain the counters, so cascades count too. Totals are numeric, so subtraction is exact.
+CREATE FUNCTION update_user_ride_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    UPDATE users SET ride_count = ride_count + 1, total_distance_m = total_distance_m + NEW.distance_m::numeric
+    WHERE id = NEW.owner_id;
+  ELSE
+    UPDATE users SET ride_count = ride_count - 1, total_distance_m = total_distance_m - OLD.distance_m::numeric
+    WHERE id = OLD.owner_id;
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_user_ride_totals AFTER INSERT OR DELETE ON rides
+FOR EACH ROW EXECUTE FUNCTION update_user_ride_totals();
+
+-- OLD is null on insert and NEW is null on delete, so that statement matches no bike.
+CREATE FUNCTION update_bike_ride_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE bikes SET ride_count = ride_count - 1, total_distance_m = total_distance_m - OLD.distance_m::numeric
+  WHERE id = OLD.bike_id;
+  UPDATE bikes SET ride_count = ride_count + 1, total_distance_m = total_distance_m + NEW.distance_m::numeric
+  WHERE id = NEW.bike_id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_bike_ride_totals AFTER INSERT OR DELETE OR UPDATE OF bike_id ON rides
+FOR EACH ROW EXECUTE FUNCTION update_bike_ride_totals();
+
+CREATE FUNCTION update_user_photo_count() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'INSERT' THEN
+    UPDATE users SET photo_count = photo_count + 1 WHERE id = NEW.owner_id;
+  ELSE
+    UPDATE users SET photo_count = photo_count - 1 WHERE id = OLD.owner_id;
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_user_photo_count AFTER INSERT OR DELETE ON ride_photos
+FOR EACH ROW EXECUTE FUNCTION update_user_photo_count();

@@ -1,0 +1,53 @@
+import type { Account, ProfileUpdate } from '@bendline/core/schemas/user';
+import { BADGE_TIMES_SQL, type BadgeTimes } from './badge.db';
+import type { Queryable } from './database';
+import { buildImageUrlSql, buildTimestampSql } from './json-sql';
+
+export async function findAccount(db: Queryable, userId: string) {
+  const [account] = await db.query<Omit<Account, 'badges'> & { badgeTimes: BadgeTimes }>(
+    `SELECT id, email, handle, display_name AS "displayName", bio, home_region AS "homeRegion",
+       riding_since AS "ridingSince", avatar_image_id AS "avatarImageId",
+       ${buildImageUrlSql('avatar_image_id')} AS "avatarUrl", handle IS NULL AS "isNew",
+       follower_count AS "followerCount", following_count AS "followingCount", ride_count AS "rideCount",
+       photo_count AS "photoCount", total_distance_m::float8 AS "totalDistanceM",
+       ${buildTimestampSql('created_at')} AS "createdAt", ${BADGE_TIMES_SQL} AS "badgeTimes"
+     FROM users WHERE id = $1`,
+    [userId],
+  );
+  return account;
+}
+
+/** Returns false if the account does not exist. */
+export async function lockAccount(db: Queryable, userId: string): Promise<boolean> {
+  const rows = await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  return rows.length > 0;
+}
+
+export async function updateProfile(
+  db: Queryable,
+  userId: string,
+  profile: Pick<Account, keyof ProfileUpdate>,
+) {
+  await db.query(
+    `UPDATE users
+     SET handle = $2, display_name = $3, bio = $4, home_region = $5, riding_since = $6, avatar_image_id = $7
+     WHERE id = $1`,
+    [
+      userId,
+      profile.handle,
+      profile.displayName,
+      profile.bio,
+      profile.homeRegion,
+      profile.ridingSince,
+      profile.avatarImageId,
+    ],
+  );
+}
+
+/** Foreign keys cascade to all of the rider's rows. Returns the e-mail address, if the account existed. */
+export async function deleteAccount(db: Queryable, userId: string): Promise<string | undefined> {
+  const [user] = await db.query<{ email: string }>('DELETE FROM users WHERE id = $1 RETURNING email', [
+    userId,
+  ]);
+  return user?.email;
+}

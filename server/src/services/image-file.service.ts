@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { imageSizeSchema, type ImageSize } from '@bendline/core/schemas/image';
+import type { EncodedImage } from '../adapters/image-encoder';
+import * as fileRemovalDb from '../db/file-removal.db';
+import type { ServerParts } from '../server-parts';
+
+const UPLOAD_TIMEOUT_MINUTES = 5;
+
+function getFileName(storageKey: string, size: ImageSize): string {
+  return `${storageKey}-${size}.jpg`;
+}
+
+/** Returns the storage key. The files are swept unless the caller commits cancelFileRemoval for it. */
+export async function writeImageFiles(
+  { database, mediaStorage }: ServerParts,
+  { files }: EncodedImage,
+): Promise<string> {
+  const storageKey = randomUUID();
+  await fileRemovalDb.scheduleFileRemoval(database, storageKey, UPLOAD_TIMEOUT_MINUTES);
+  await Promise.all(
+    files.map(({ size, content }) => mediaStorage.writeFile(getFileName(storageKey, size), content)),
+  );
+  return storageKey;
+}
+
+export function readImageFile({ mediaStorage }: ServerParts, storageKey: string, size: ImageSize) {
+  return mediaStorage.readFile(getFileName(storageKey, size));
+}
+
+/**
+ * Removes the files of deleted images and abandoned uploads. Call after a commit that may have deleted
+ * images. A failure is only logged: that commit stands, and the next sweep tries again.
+ */
+export async function removeDueFiles({ database, mediaStorage, logger }: ServerParts) {
+  try {
+    for (const storageKey of await fileRemovalDb.listDueStorageKeys(database)) {
+      await Promise.all(
+        imageSizeSchema.options.map((size) => mediaStorage.removeFile(getFileName(storageKey, size))),
+      );
+      await fileRemovalDb.deleteFileRemoval(database, storageKey);
+    }
+  } catch (error) {
+    logger.error({ error }, 'image file removal failed');
+  }
+}
+
+export async function discardImageFiles(parts: ServerParts, storageKey: string) {
+  await fileRemovalDb.scheduleFileRemoval(parts.database, storageKey, 0);
+  await removeDueFiles(parts);
+}
