@@ -10,7 +10,7 @@ function openMediaDirectory(): Directory {
 
 export const nativeFileService: FileService = {
   async copyFile(sourceUri, name) {
-    await new File(sourceUri).copy(new File(openMediaDirectory(), name));
+    await new File(sourceUri).copy(new File(openMediaDirectory(), name), { overwrite: true });
   },
   getFileUri: async (name) => new File(openMediaDirectory(), name).uri,
   listFileNames: async () =>

@@ -14,15 +14,18 @@ function readCaptureTimeMs({ exif }: ImagePicker.ImagePickerAsset): number | nul
 
 /** Always re-encodes, which converts HEIC and drops metadata. */
 async function convertAsset(asset: ImagePicker.ImagePickerAsset): Promise<PickedImage> {
+  const context = ImageManipulator.manipulate(asset.uri);
   // Measured after rendering, because the asset's own size can ignore its orientation.
-  let image = await ImageManipulator.manipulate(asset.uri).renderAsync();
+  let image = await context.renderAsync();
   if (Math.max(image.width, image.height) > LIMITS.imageEdgePx) {
     const longEdge = image.width >= image.height ? 'width' : 'height';
-    image = await ImageManipulator.manipulate(asset.uri)
-      .resize({ [longEdge]: LIMITS.imageEdgePx })
-      .renderAsync();
+    image.release();
+    image = await context.resize({ [longEdge]: LIMITS.imageEdgePx }).renderAsync();
   }
   const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Waiting for garbage collection would hold the bitmaps of a whole multi-photo selection.
+  image.release();
+  context.release();
   return { uri, width, height, takenAtMs: readCaptureTimeMs(asset) };
 }
 

@@ -1,0 +1,33 @@
+import { flushPromises } from '../../../../test/support/native-device';
+import { createCrashlyticsReporter } from './crashlytics.adapter';
+
+const getCrashlytics = jest.fn(() => 'crashlytics-instance');
+const recordError = jest.fn();
+const loadSdk = async () => ({ getCrashlytics, recordError });
+
+test('records a scrubbed error under its operation', async () => {
+  createCrashlyticsReporter(loadSdk).reportError(new Error('Refused mara@example.org'), 'upload-ride');
+  await flushPromises();
+  expect(recordError).toHaveBeenCalledWith(
+    'crashlytics-instance',
+    new Error('Refused [email]'),
+    'upload-ride',
+  );
+});
+
+test('passes a scrubbed unhandled error to the handler that Crashlytics installs', async () => {
+  const crashlyticsHandler = jest.fn();
+  getCrashlytics.mockImplementationOnce(() => ErrorUtils.setGlobalHandler(crashlyticsHandler));
+  createCrashlyticsReporter(loadSdk);
+  await flushPromises();
+
+  ErrorUtils.getGlobalHandler()(new Error('Bad latitude 46.50123'), true);
+  expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('Bad latitude [number]'), true);
+});
+
+test('logs instead of throwing in a build without Firebase', async () => {
+  const logWarning = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  createCrashlyticsReporter().reportError(new Error('Timeout'), 'upload-ride');
+  await flushPromises();
+  expect(logWarning).toHaveBeenCalledWith(expect.stringContaining('upload-ride'), new Error('Timeout'));
+});

@@ -1,0 +1,38 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
+import Constants from 'expo-constants';
+import type { CrashReporter } from '../crash-reporter';
+import { scrubError } from './scrub-error';
+
+type CrashlyticsSdk = Pick<typeof Crashlytics, 'getCrashlytics' | 'recordError'>;
+
+/** Lazy, because the import throws in a build without Firebase files, which does not link the native module. */
+async function importCrashlytics(): Promise<CrashlyticsSdk> {
+  if (!Constants.expoConfig?.extra?.hasFirebase) throw new Error('This build has no Firebase files');
+  return import('@react-native-firebase/crashlytics');
+}
+
+function startCrashlytics({ getCrashlytics, recordError }: CrashlyticsSdk): CrashReporter {
+  const crashlytics = getCrashlytics();
+
+  // getCrashlytics() installs the handler that reports unhandled errors; it must see only scrubbed ones.
+  const crashlyticsHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) => crashlyticsHandler(scrubError(error), isFatal));
+
+  return { reportError: (error, operation) => recordError(crashlytics, scrubError(error), operation) };
+}
+
+/** Errors are only logged if Crashlytics cannot start. */
+export function createCrashlyticsReporter(loadSdk = importCrashlytics): CrashReporter {
+  const pendingReporter = loadSdk()
+    .then(startCrashlytics)
+    .catch(() => null);
+
+  return {
+    reportError(error, operation) {
+      void pendingReporter.then((reporter) => {
+        if (reporter) reporter.reportError(error, operation);
+        else console.warn(`Crashlytics is not configured; ${operation} failed:`, scrubError(error));
+      });
+    },
+  };
+}
