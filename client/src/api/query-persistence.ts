@@ -1,16 +1,30 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { queryKeys } from './query-keys';
 
 const CACHE_FORMAT_VERSION = 1;
+/** The cache is one AsyncStorage row, and Android cannot read a row larger than 2 MB. */
+const MAX_PERSISTED_PAGE_COUNT = 3;
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'bendline.queries',
   throttleTime: 500,
 });
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
 
 /** Restores the offline queries of `userId` and keeps them stored. The returned function stops and erases them. */
 export async function startQueryPersistence(
@@ -31,6 +45,9 @@ export async function startQueryPersistence(
     maxAge: Infinity,
     buster: `${CACHE_FORMAT_VERSION}:${userId}`,
     dehydrateOptions: {
+      serializeData: truncatePages,
+      // A restored mutation has no mutationFn, and would block later mutations in its scope.
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: (query) =>
         query.state.data !== undefined && offlineKeys.some((queryKey) => matchQuery({ queryKey }, query)),
     },

@@ -7,21 +7,24 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmationHost } from '../components/confirmation';
 import { ToastHost } from '../components/toast';
 import { useSession, ViewerIdContext } from '../features/auth/session-context';
+import { usePendingPostLink } from '../features/feed/use-pending-post-link';
 import { useTheme } from '../theme/theme-context';
 import { ThemeScope } from '../theme/ThemeScope';
 
 function RootNavigator() {
   const session = useSession();
+  const isSignedIn = session?.isNew === false;
   const { scheme, colors } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
+  usePendingPostLink(isSignedIn);
   useEffect(() => void setBackgroundColorAsync(colors.page), [colors.page]);
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={session?.isNew === false}>
+        <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>
         <Stack.Protected guard={session === null}>

@@ -6,10 +6,11 @@ import { Avatar } from '../../components/Avatar';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatRelativeTime } from '../../format/dates';
+import { useRelativeTime } from './use-relative-time';
 
 export function PostAuthor({ post, className = '' }: { post: PostCard; className?: string }) {
   const { author, bikeName, createdAt, visibility } = post;
+  const relativeTime = useRelativeTime(createdAt);
   return (
     <Touchable
       onPress={() => router.navigate(`/rider/${author.id}`)}
@@ -21,7 +22,7 @@ export function PostAuthor({ post, className = '' }: { post: PostCard; className
           {author.displayName}
         </Text>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {formatRelativeTime(createdAt)}
+          {relativeTime}
           {bikeName !== null && ` · ${bikeName}`}
         </Text>
       </View>

@@ -2,28 +2,13 @@ import type { PostCard } from '@bendline/core/schemas/post';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Images from 'lucide-react-native/icons/images';
 import { View } from 'react-native';
-import { IconDisc } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Pill } from '../../components/Pill';
 import { BendsPill } from '../../components/route/BendsPill';
 import { RouteThumbnail } from '../../components/route/RouteThumbnail';
-import { Text } from '../../components/Text';
-import { ContourBackground } from './ContourBackground';
+import { RoutePicture } from './RoutePicture';
 
 type PostMediaProps = Pick<PostCard, 'thumbnailRoute' | 'distanceM' | 'bends' | 'photoUrl' | 'photoCount'>;
-
-function RoutePicture({ route }: { route: string[] }) {
-  if (route.length > 0)
-    return <RouteThumbnail route={route} strokeWidth={3} className="flex-1 px-6 pb-4 pt-10" />;
-  return (
-    <View className="flex-1 items-center justify-center gap-3">
-      <View className="rounded-full border-2 border-dashed border-accentText p-3">
-        <IconDisc icon={EyeOff} size={72} />
-      </View>
-      <Text variant="bodyStrong">Route hidden</Text>
-    </View>
-  );
-}
 
 function RouteInset({ route }: { route: string[] }) {
   if (route.length === 0)
@@ -42,10 +27,7 @@ export function PostMedia({ thumbnailRoute, distanceM, bends, photoUrl, photoCou
   return (
     <View className="h-60 overflow-hidden rounded-panel border border-border bg-page">
       {photoUrl === null ? (
-        <>
-          <ContourBackground seed={distanceM} />
-          <RoutePicture route={thumbnailRoute} />
-        </>
+        <RoutePicture thumbnailRoute={thumbnailRoute} distanceM={distanceM} />
       ) : (
         <>
           <Photo url={photoUrl} size="card" className="flex-1 bg-border" />

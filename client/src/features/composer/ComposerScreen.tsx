@@ -1,0 +1,62 @@
+import { idSchema } from '@bendline/core/schemas/common';
+import { isShortRide, SHORT_RIDE_MESSAGE } from '@bendline/core/track/short-ride';
+import { useLocalSearchParams } from 'expo-router';
+import RouteOff from 'lucide-react-native/icons/route-off';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { navigateBack } from '../../app-shell/navigation';
+import { NotFoundScreen } from '../../app-shell/NotFoundScreen';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { useRide } from '../rides/use-ride';
+import { ComposerForm } from './ComposerForm';
+
+const BACK_ACTION = { label: 'Go back', onPress: navigateBack };
+
+function ComposerContent({ rideId }: { rideId: string }) {
+  const { data: ride, error, refetch } = useRide(rideId);
+
+  if (ride === undefined) {
+    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
+    return (
+      <SkeletonGroup className="gap-4 p-4">
+        <Skeleton className="h-32 rounded-control" />
+        <Skeleton className="h-12 rounded-full" />
+        <Skeleton className="h-72 rounded-card" />
+      </SkeletonGroup>
+    );
+  }
+  if (ride === null) {
+    return (
+      <EmptyState
+        icon={RouteOff}
+        title="This ride is gone"
+        message="It was deleted, so it can't be posted."
+        action={BACK_ACTION}
+      />
+    );
+  }
+  if (isShortRide(ride))
+    return (
+      <EmptyState
+        icon={TimerOff}
+        title="Too short to post"
+        message={SHORT_RIDE_MESSAGE}
+        action={BACK_ACTION}
+      />
+    );
+  return <ComposerForm ride={ride} />;
+}
+
+export function ComposerScreen() {
+  const rideId = idSchema.safeParse(useLocalSearchParams().rideId).data;
+  if (rideId === undefined) return <NotFoundScreen />;
+  return (
+    <Screen>
+      <Header title="New post" isModal />
+      <ComposerContent rideId={rideId} />
+    </Screen>
+  );
+}
