@@ -1,0 +1,187 @@
+import {
+  BLACK,
+  drawEngine,
+  drawFootrest,
+  drawFork,
+  drawHandlebar,
+  drawHighlight,
+  drawSwingarm,
+  drawWheel,
+  GOLD,
+  GRAPHITE,
+  METAL,
+  PAINT,
+  SILVER,
+  STEEL,
+} from './motorcycle-parts';
+import { fillCircle, fillPath, repeatElement, strokePath } from './svg';
+
+const HEADLIGHT = '#f2f8ff';
+const TAIL_LIGHT = '#f0342b';
+const WINDSCREEN = '#51677d';
+const SHORT_FENDER = 'M716 318Q780 266 872 298L890 318Q826 296 782 322L790 384L764 356Z';
+
+function drawNakedBike(color: string): string[] {
+  return [
+    drawWheel(200, 'cast', color),
+    drawWheel(800, 'cast', color),
+    drawSwingarm(STEEL),
+    drawEngine(STEEL, GRAPHITE),
+    fillPath('M630 250L668 256L650 380L618 372Z', GRAPHITE),
+    strokePath('M606 330C650 370 636 470 570 482H420', '#b39a78', 16),
+    fillPath('M430 462L424 498L350 486L256 432L272 394L366 432Z', METAL),
+    fillPath('M256 432L272 394L250 388L236 416Z', BLACK),
+    fillPath('M396 258L440 270L446 350L430 440L396 430L408 350Z', GRAPHITE),
+    strokePath('M412 335L262 222', GRAPHITE, 12),
+    strokePath('M672 190L430 282L424 340L668 232M424 340L486 262L520 298L566 234L600 262', color, 10),
+    strokePath('M165 192L104 236L88 278', BLACK, 9),
+    strokePath('M116 226h-14', '#ffab2e', 9),
+    drawFork(GOLD),
+    fillPath(SHORT_FENDER, PAINT),
+    drawHandlebar(112, GRAPHITE),
+    fillPath('M170 196L300 222L432 240L424 286L330 272Z', GRAPHITE),
+    fillPath('M122 160L196 168L292 198L362 250L292 242L156 196Z', PAINT),
+    strokePath('M126 167l20 19', TAIL_LIGHT, 7),
+    fillPath(
+      'M440 216C400 226 350 220 314 198L286 176L190 156L180 170L284 204C330 246 390 256 440 248Z',
+      BLACK,
+    ),
+    fillPath(
+      'M424 226C452 196 484 146 556 140C606 138 640 158 660 184L640 228C580 238 540 228 500 250L430 256Z',
+      PAINT,
+    ),
+    fillPath('M440 240L520 202L640 196L640 228L500 252Z', BLACK, 0.25),
+    fillPath('M566 214L664 190L706 246L654 296L628 252Z', PAINT),
+    fillPath('M622 224L664 214L684 246L658 268Z', BLACK),
+    drawHighlight('M486 178C516 150 570 146 616 164'),
+    strokePath('M684 136l16 -18', BLACK, 12),
+    fillPath('M694 156L732 160L772 214L748 246L710 224Z', BLACK),
+    fillPath('M698 136L738 156L764 196L718 180Z', PAINT),
+    fillPath('M738 200L768 212L750 236Z', HEADLIGHT),
+    drawFootrest(),
+  ];
+}
+
+function drawSportBike(color: string): string[] {
+  return [
+    drawWheel(200, 'cast', color),
+    drawWheel(800, 'cast', color),
+    drawSwingarm(GRAPHITE),
+    drawEngine(STEEL, GRAPHITE),
+    strokePath('M440 480L370 462L330 428', '#b39a78', 18),
+    fillPath('M352 420L328 456L204 384L222 346Z', METAL),
+    fillPath('M204 384L222 346L198 338L184 366Z', BLACK),
+    fillPath('M650 200L660 262L490 310L446 360L434 440L394 430L400 320L450 250Z', STEEL),
+    strokePath('M408 322L270 222', GRAPHITE, 14),
+    strokePath('M160 172L104 222L90 262', BLACK, 8),
+    drawFork(GOLD),
+    fillPath(SHORT_FENDER, PAINT),
+    fillPath('M102 128L200 136L292 172L340 214L440 232L424 272L318 254L232 204L130 164Z', PAINT),
+    strokePath('M107 137l20 22', TAIL_LIGHT, 7),
+    fillPath('M140 150L226 168L300 222L226 188Z', '#ffffff', 0.85),
+    fillPath(
+      'M176 134L196 122L262 140L276 166ZM286 168C330 204 380 212 436 208L442 240C390 248 330 236 306 206Z',
+      BLACK,
+    ),
+    fillPath('M424 216C446 190 462 146 520 138C580 132 622 152 648 184L640 226L520 244L432 266Z', PAINT),
+    fillPath('M436 240L506 196L640 200L640 226L432 268Z', BLACK, 0.3),
+    drawHighlight('M472 166C500 142 560 142 602 160'),
+    strokePath('M676 164l-52 8', BLACK, 13),
+    fillPath('M786 174C752 130 716 102 672 94L690 160Z', WINDSCREEN, 0.8),
+    fillPath(
+      'M682 140C750 150 820 192 866 244L836 266L742 276C684 304 652 372 656 440L668 494L440 498L424 466L548 436L578 366L512 288L610 232L694 210Z',
+      PAINT,
+    ),
+    fillPath('M424 466L548 436L656 412L656 440L668 494L440 498Z', BLACK, 0.8),
+    fillPath('M540 290L700 232L812 246L716 258L590 338Z', '#ffffff', 0.9),
+    fillPath('M606 346L684 294L648 366L592 398Z', BLACK, 0.85),
+    fillPath('M776 204L826 216L850 240L800 232Z', BLACK),
+    fillPath('M790 211L824 220L840 235L804 228Z', HEADLIGHT),
+    drawHighlight('M712 156C750 166 780 180 806 198'),
+    strokePath('M734 158l-14 -30', BLACK, 5),
+    fillPath('M694 112L736 120L724 136L696 132Z', BLACK),
+    drawFootrest(),
+  ];
+}
+
+function drawAdventureBike(): string[] {
+  return [
+    drawWheel(200, 'offRoad', GOLD),
+    drawWheel(800, 'offRoad', GOLD, 144),
+    drawSwingarm('#9aa1ac'),
+    drawEngine(STEEL, GRAPHITE),
+    strokePath('M606 320C644 370 626 450 570 460H420L330 350', '#b39a78', 14),
+    fillPath('M352 338L334 376L150 318L162 274Z', METAL),
+    strokePath('M440 230L414 330L416 436M414 330L230 208', GRAPHITE, 18),
+    fillPath('M440 452L590 446L634 396L650 410L618 484H452Z', METAL),
+    strokePath('M140 190L82 236L68 286', BLACK, 9),
+    drawFork(GOLD, 416),
+    fillPath('M690 304Q760 240 862 270L868 282Q776 262 704 316Z', BLACK),
+    drawHandlebar(78, GRAPHITE),
+    fillPath('M112 164L290 178L450 206L430 274L320 256L130 198Z', PAINT),
+    strokePath('M112 172l10 18', TAIL_LIGHT, 8),
+    fillPath('M176 146L296 152C340 186 400 190 456 168L462 208C400 232 330 222 286 192L172 172Z', BLACK),
+    fillPath('M756 124L716 14L694 10L708 120Z', WINDSCREEN, 0.6),
+    fillPath(
+      'M440 194C476 160 500 116 566 112C610 112 640 130 668 142L708 104L758 116L786 186L884 232L776 230L716 244L660 326L590 310L520 256L432 262Z',
+      PAINT,
+    ),
+    fillPath('M432 236L520 208L600 250L690 282L660 326L590 310L520 270L430 274Z', GRAPHITE),
+    fillPath('M548 186L730 160L748 190L620 222Z', '#ffffff', 0.88),
+    drawHighlight('M500 148C530 120 580 118 622 134'),
+    fillPath('M742 128L766 128L788 186L760 182Z', BLACK),
+    fillPath('M756 138L768 138L782 178L766 175Z', HEADLIGHT),
+    strokePath('M560 290L690 270L672 350L606 410M672 350L580 346', SILVER, 8),
+    strokePath('M92 150H190', GRAPHITE, 9),
+    `<rect x="120" y="196" width="186" height="136" rx="14" fill="${METAL}" stroke="${GRAPHITE}" stroke-width="5"/>`,
+    strokePath('M122 226H304', GRAPHITE, 4),
+    strokePath('M162 218v20M264 218v20', BLACK, 11),
+    strokePath('M150 272H276M150 296H276', STEEL, 3, 0.6),
+    drawFootrest(),
+  ];
+}
+
+function drawClassicBike(): string[] {
+  return [
+    drawWheel(200, 'wire', SILVER),
+    drawWheel(800, 'wire', SILVER),
+    fillPath('M58 372C84 270 230 236 330 330L318 344C230 264 104 290 72 378Z', PAINT),
+    strokePath('M92 296l-16 -8', TAIL_LIGHT, 16),
+    strokePath('M200 428L416 398', GRAPHITE, 18),
+    drawEngine(SILVER, METAL),
+    strokePath('M672 180L622 400Q612 476 560 478H430Q396 470 398 400L420 250M398 400L290 256H170', BLACK, 13),
+    strokePath('M216 420L262 262', SILVER, 10),
+    repeatElement(9, (index) => strokePath(`M${212 + index * 3.6} ${390 - index * 12.4}l25 4`, BLACK, 6)),
+    fillPath('M316 262H436L426 338Q390 356 362 332Z', PAINT),
+    strokePath('M362 292h44', GOLD, 5),
+    strokePath('M606 316C668 336 654 478 580 486H380', SILVER, 16),
+    strokePath('M612 314C664 340 650 474 580 482H380', '#ffffff', 3, 0.8),
+    fillPath('M400 476V496L300 502L130 474V452L300 462Z', METAL),
+    fillPath('M660 420C656 300 790 244 896 318L888 328C790 264 672 312 672 420Z', PAINT),
+    strokePath('M800 428L668 400', SILVER, 4),
+    drawFork(BLACK),
+    repeatElement(5, (index) => strokePath(`M${712 + index * 5} ${270 + index * 11}l24 -11`, GRAPHITE, 7)),
+    drawHandlebar(112, SILVER),
+    fillPath('M150 250C140 216 170 206 210 208C290 214 360 226 440 216L444 258H160Z', '#6b4128'),
+    repeatElement(9, (index) => strokePath(`M${190 + index * 28} ${215 + index}v26`, '#422616', 2.5)),
+    strokePath('M158 256H440', BLACK, 7),
+    fillPath('M432 236C446 190 510 156 586 156C640 156 660 186 654 222C650 252 620 260 580 260H440Z', PAINT),
+    fillPath('M462 226C476 204 504 196 524 200C532 216 530 234 520 244H468Z', BLACK, 0.85),
+    strokePath('M540 244C600 250 640 244 642 210', GOLD, 2.5),
+    fillCircle(586, 210, 15, METAL),
+    drawHighlight('M500 184C540 166 590 162 624 174'),
+    strokePath('M578 153h22', SILVER, 8),
+    strokePath('M690 190h36M684 138l12 -14', BLACK, 14),
+    fillPath('M760 154C700 156 700 226 760 228Z', METAL),
+    fillPath('M760 154C776 170 776 212 760 228Z', '#fff3cf'),
+    fillCircle(716, 232, 8, '#ffab2e'),
+    drawFootrest(),
+  ];
+}
+
+export const MOTORCYCLE_PAINTERS = {
+  naked: drawNakedBike,
+  sport: drawSportBike,
+  adventure: drawAdventureBike,
+  classic: drawClassicBike,
+};
