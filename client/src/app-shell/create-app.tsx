@@ -1,24 +1,35 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import '../../global.css';
+import { createRecorder } from '../features/record/engine/recorder';
+import { RecorderContext } from '../features/record/recorder-context';
 import type { Services } from '../services/services';
+import { routeContext } from './route-context';
 import { createRuntime } from './runtime';
 import { RuntimeContext } from './runtime-context';
 import { StartupGate } from './StartupGate';
 
-const routeContext = require.context('../../app', true, /\.tsx$/);
-
 export function createApp(services: Services) {
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
+  // Outside React, so that background fixes are stored on a headless start.
+  const recorder = createRecorder({
+    ...services,
+    database: runtime.database,
+    sessionState: runtime.sessionStore.state,
+    createId: randomUUID,
+  });
 
   return function App() {
     return (
       <RuntimeContext value={runtime}>
         <QueryClientProvider client={runtime.queryClient}>
           <StartupGate>
-            <ExpoRoot context={routeContext} />
+            <RecorderContext value={recorder}>
+              <ExpoRoot context={routeContext} />
+            </RecorderContext>
           </StartupGate>
         </QueryClientProvider>
       </RuntimeContext>
