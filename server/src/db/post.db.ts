@@ -28,13 +28,12 @@ async function insertPostPhotos(transaction: Queryable, input: PostInput, pins: 
     `INSERT INTO post_photos (post_id, photo_id, image_id, sort_index, lat, lng)
      SELECT $1, ride_photos.id, image_id, chosen.sort_index, chosen.lat, chosen.lng
      FROM unnest($2::uuid[], $3::float8[], $4::float8[]) WITH ORDINALITY AS chosen (id, lat, lng, sort_index)
-     JOIN ride_photos ON ride_photos.id = chosen.id
-     FOR KEY SHARE OF ride_photos`,
+     JOIN ride_photos ON ride_photos.id = chosen.id`,
     [input.id, input.photoIds, pins.map((pin) => pin?.lat), pins.map((pin) => pin?.lng)],
   );
 }
 
-/** Does nothing if the id is in use or the ride has been deleted. */
+/** Call with the author's account lock. Does nothing if the id is in use or the ride has been deleted. */
 export async function insertPost(
   transaction: Queryable,
   authorId: string,
@@ -46,7 +45,7 @@ export async function insertPost(
     `INSERT INTO posts (id, visibility, caption, hide_ends, distance_m, moving_seconds, bend_count, bend_rating,
        thumbnail_route, author_id, ride_id, bike_id)
      SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, owner_id, id, bike_id
-     FROM rides WHERE owner_id = $10 AND id = $11 FOR SHARE
+     FROM rides WHERE owner_id = $10 AND id = $11
      ON CONFLICT DO NOTHING RETURNING id`,
     [
       input.id,

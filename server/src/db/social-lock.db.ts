@@ -1,7 +1,7 @@
 import type { Queryable } from './database';
 
-// Community writes take locks in the order that deletes cascade: riders, then rides, then posts,
-// then the row itself. That keeps them from deadlocking with each other.
+// Community writes take locks in the order that deletes cascade: riders, then the post, then the
+// row itself. That keeps them from deadlocking.
 
 /** Keeps the riders from being deleted until the transaction ends. Returns the ids that exist. */
 export async function lockRidersAgainstDelete(transaction: Queryable, riderIds: string[]): Promise<string[]> {

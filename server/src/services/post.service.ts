@@ -4,24 +4,32 @@ import { ApiError, createNotFoundError } from '../api-error';
 import type { Queryable } from '../db/database';
 import { findSourceRide, listSourcePhotos } from '../db/post-source.db';
 import * as postDb from '../db/post.db';
+import { hasTombstone } from '../db/tombstone.db';
 import type { ServerParts } from '../server-parts';
+import { runWithAccountLock } from './account-lock.service';
 import { createPublicView } from './public-view.service';
-import { lockAccounts, rejectDeletedId } from './social-access.service';
+import { rejectDeletedId } from './social-access.service';
 
 async function requirePostableRide(db: Queryable, ownerId: string, rideId: string) {
   const ride = await findSourceRide(db, ownerId, rideId);
-  if (!ride) throw createNotFoundError('ride');
+  if (!ride) {
+    await rejectDeletedId(db, ownerId, rideId, 'ride');
+    throw createNotFoundError('ride');
+  }
   if (isShortRide(ride)) throw new ApiError(400, 'ride_too_short', SHORT_RIDE_MESSAGE);
   return ride;
 }
 
-async function requirePhotoPositions(db: Queryable, rideId: string, photoIds: string[]) {
+/** Omits a photo that its owner deleted while the post waited to upload. */
+async function requireChosenPhotos(db: Queryable, ownerId: string, { rideId, photoIds }: PostInput) {
   const ridePhotos = await listSourcePhotos(db, rideId);
-  return photoIds.map((photoId) => {
+  const chosenPhotos = [];
+  for (const photoId of new Set(photoIds)) {
     const photo = ridePhotos.find(({ id }) => id === photoId);
-    if (!photo) throw createNotFoundError('photo');
-    return photo.position;
-  });
+    if (photo) chosenPhotos.push(photo);
+    else if (!(await hasTombstone(db, ownerId, photoId))) throw createNotFoundError('photo');
+  }
+  return chosenPhotos;
 }
 
 /** Throws a 410 if the post has been deleted. */
@@ -39,17 +47,21 @@ export async function previewPost(parts: ServerParts, viewerId: string, rideId: 
 
 export async function createPost(parts: ServerParts, viewerId: string, input: PostInput) {
   const { database } = parts;
-  const earlierPost = await findOwnPost(database, viewerId, input.id);
-  if (earlierPost) return earlierPost;
+  const existingPost = await findOwnPost(database, viewerId, input.id);
+  if (existingPost) return existingPost;
 
   const ride = await requirePostableRide(database, viewerId, input.rideId);
-  const photoIds = [...new Set(input.photoIds)];
-  const photoPositions = await requirePhotoPositions(database, input.rideId, photoIds);
+  const photos = await requireChosenPhotos(database, viewerId, input);
+  const photoPositions = photos.map((photo) => photo.position);
   const view = await createPublicView(parts, viewerId, { ride, photoPositions, hideEnds: input.hideEnds });
 
-  return database.runTransaction(async (transaction) => {
-    await lockAccounts(transaction, viewerId);
-    await postDb.insertPost(transaction, viewerId, { ...input, photoIds }, view);
+  return runWithAccountLock(database, viewerId, async (transaction) => {
+    await postDb.insertPost(
+      transaction,
+      viewerId,
+      { ...input, photoIds: photos.map((photo) => photo.id) },
+      view,
+    );
     // Also rolls back the insert if a concurrent request has created and deleted this post meanwhile.
     const post = await findOwnPost(transaction, viewerId, input.id);
     if (!post) throw createNotFoundError('post');
@@ -64,8 +76,8 @@ export async function getPost({ database }: ServerParts, viewerId: string, postI
 }
 
 export async function deletePost({ database }: ServerParts, viewerId: string, postId: string) {
-  await database.runTransaction(async (transaction) => {
-    await lockAccounts(transaction, viewerId);
-    if (!(await postDb.deletePost(transaction, viewerId, postId))) throw createNotFoundError('post');
-  });
+  const wasFound = await runWithAccountLock(database, viewerId, (transaction) =>
+    postDb.deletePost(transaction, viewerId, postId),
+  );
+  if (!wasFound) throw createNotFoundError('post');
 }

@@ -4,28 +4,30 @@ import { createMissingZones } from '@bendline/core/privacy/privacy-zone';
 import type { PublicView } from '@bendline/core/privacy/public-view';
 import type { SourceRide } from '../db/post-source.db';
 import { insertPrivacyZone, listPrivacyZones } from '../db/privacy-zone.db';
-import { lockRidersForUpdate } from '../db/social-lock.db';
 import type { ServerParts } from '../server-parts';
-import { decodePublicView, decodeRideEnds } from './public-view.tasks';
-import { lockAccounts } from './social-access.service';
+import { runWithAccountLock } from './account-lock.service';
+import publicViewTask from './public-view.task';
+import rideEndsTask from './ride-ends.task';
 
 const RANDOM_RANGE = 2 ** 47;
+// A sparse line is resampled, after which it costs as much as a polyline of this density.
+const RESAMPLED_BYTES_PER_METER = 0.16;
+
+interface ViewRequest {
+  ride: SourceRide;
+  photoPositions: (Coordinate | null)[];
+  hideEnds: boolean;
+}
 
 function getSecureRandomFraction(): number {
   return randomInt(RANDOM_RANGE) / RANDOM_RANGE;
 }
 
 /** Stores zones for the ends of `ride` that have none, and returns the centers of all the rider's zones. */
-async function ensureZones(
-  { database }: ServerParts,
-  ownerId: string,
-  ride: SourceRide,
-): Promise<Coordinate[]> {
-  const ends = decodeRideEnds(ride);
-  return database.runTransaction(async (transaction) => {
-    await lockAccounts(transaction, ownerId);
-    // Without this lock, concurrent posts from one place would each draw an offset.
-    await lockRidersForUpdate(transaction, [ownerId]);
+async function ensureZones({ database, workerPool }: ServerParts, ownerId: string, ride: SourceRide) {
+  const ends = await workerPool.runTask(rideEndsTask, ride, ride.polyline.length);
+  // Without the lock, concurrent posts from one place would each draw an offset.
+  return runWithAccountLock(database, ownerId, async (transaction) => {
     const existingZones = await listPrivacyZones(transaction, ownerId);
     const newZones = createMissingZones(ends, existingZones, getSecureRandomFraction);
     for (const zone of newZones) await insertPrivacyZone(transaction, ownerId, zone);
@@ -37,12 +39,12 @@ async function ensureZones(
 export async function createPublicView(
   parts: ServerParts,
   ownerId: string,
-  {
-    ride,
-    photoPositions,
-    hideEnds,
-  }: { ride: SourceRide; photoPositions: (Coordinate | null)[]; hideEnds: boolean },
+  { ride, photoPositions, hideEnds }: ViewRequest,
 ): Promise<PublicView> {
   const zoneCenters = hideEnds ? await ensureZones(parts, ownerId, ride) : null;
-  return decodePublicView({ track: ride, movingSeconds: ride.movingSeconds, photoPositions, zoneCenters });
+  return parts.workerPool.runTask(
+    publicViewTask,
+    { track: ride, movingSeconds: ride.movingSeconds, photoPositions, zoneCenters },
+    Math.max(ride.polyline.length, ride.distanceM * RESAMPLED_BYTES_PER_METER),
+  );
 }

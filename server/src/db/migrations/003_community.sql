@@ -254,3 +254,30 @@ END
 $$;
 CREATE TRIGGER insert_tombstone AFTER DELETE ON posts FOR EACH ROW EXECUTE FUNCTION insert_tombstone();
 CREATE TRIGGER insert_tombstone AFTER DELETE ON comments FOR EACH ROW EXECUTE FUNCTION insert_tombstone();
+
+-- An account's cascade changes other riders' counters and posts. To keep the lock order of other
+-- writes, deletions run one at a time, and each locks those riders before it cascades.
+CREATE FUNCTION lock_account_deletion() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock(hashtext('account deletion'));
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER lock_account_deletion BEFORE DELETE ON users EXECUTE FUNCTION lock_account_deletion();
+
+CREATE FUNCTION lock_related_riders() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users
+  WHERE id = ANY (ARRAY(
+    SELECT followee_id FROM follows WHERE follower_id = OLD.id
+    UNION SELECT follower_id FROM follows WHERE followee_id = OLD.id
+    UNION SELECT post_author_id FROM likes WHERE user_id = OLD.id
+    UNION SELECT post_author_id FROM comments WHERE author_id = OLD.id
+  ))
+  ORDER BY id FOR NO KEY UPDATE;
+  RETURN OLD;
+END
+$$;
+CREATE TRIGGER lock_related_riders BEFORE DELETE ON users FOR EACH ROW EXECUTE FUNCTION lock_related_riders();
