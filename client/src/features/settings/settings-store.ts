@@ -3,17 +3,18 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Units } from '../../format/measurements';
+import { DEFAULT_ACCENT_HEX } from './accents';
 
 const REGIONS_WITH_ROAD_MILES = ['US', 'GB', 'LR', 'MM'];
 
-export const DEFAULT_ACCENT_HEX = '#f59e0b';
-
-export interface Settings {
+interface Settings {
   theme: 'light' | 'dark' | 'system';
   accentHex: string;
   units: Units;
   /** Keyed by user id, because riders can share a phone. */
   defaultBikeIds: Record<string, string>;
+  /** The badges that need no celebration, by user id. Absent until the account first loads on this phone. */
+  seenBadgeCodes: Record<string, string[]>;
 }
 
 function createDefaultSettings(): Settings {
@@ -23,6 +24,7 @@ function createDefaultSettings(): Settings {
     accentHex: DEFAULT_ACCENT_HEX,
     units: usesMiles ? 'imperial' : 'metric',
     defaultBikeIds: {},
+    seenBadgeCodes: {},
   };
 }
 
@@ -40,7 +42,30 @@ export function useUnits(): Units {
   return useSettings((settings) => settings.units);
 }
 
+function omitAccount<Value>(valuesByUserId: Record<string, Value>, userId: string): Record<string, Value> {
+  const { [userId]: _omitted, ...others } = valuesByUserId;
+  return others;
+}
+
+export function useDefaultBikeId(userId: string): string | null {
+  return useSettings((settings) => settings.defaultBikeIds[userId] ?? null);
+}
+
 export function setDefaultBike(userId: string, bikeId: string | null) {
-  const { [userId]: _previous, ...others } = useSettings.getState().defaultBikeIds;
-  useSettings.setState({ defaultBikeIds: bikeId ? { ...others, [userId]: bikeId } : others });
+  useSettings.setState(({ defaultBikeIds }) => ({
+    defaultBikeIds: bikeId ? { ...defaultBikeIds, [userId]: bikeId } : omitAccount(defaultBikeIds, userId),
+  }));
+}
+
+export function markBadgesSeen(userId: string, codes: string[]) {
+  useSettings.setState(({ seenBadgeCodes }) => ({
+    seenBadgeCodes: { ...seenBadgeCodes, [userId]: [...(seenBadgeCodes[userId] ?? []), ...codes] },
+  }));
+}
+
+export function deleteAccountSettings(userId: string) {
+  useSettings.setState(({ defaultBikeIds, seenBadgeCodes }) => ({
+    defaultBikeIds: omitAccount(defaultBikeIds, userId),
+    seenBadgeCodes: omitAccount(seenBadgeCodes, userId),
+  }));
 }
