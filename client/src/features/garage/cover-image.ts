@@ -1,6 +1,7 @@
-import type { Bike } from '@bendline/core/schemas/bike';
-import type { StoredImage } from '@bendline/core/schemas/image';
-
-export function findCoverImage(bike: Bike): StoredImage | undefined {
+/** Falls back to the first image if `coverImageId` matches none. */
+export function findCoverImage<Image extends { id: string }>(bike: {
+  images: Image[];
+  coverImageId: string | null;
+}): Image | undefined {
   return bike.images.find((image) => image.id === bike.coverImageId) ?? bike.images[0];
 }

@@ -1,0 +1,1 @@
+export { BikeEditorScreen as default } from '../../../src/features/garage/BikeEditorScreen';
