@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useSession } from '../features/auth/session-context';
+import { BadgeCelebrationHost } from '../features/badges/BadgeCelebrationHost';
 import { usePushMessages } from './use-push-messages';
 
 function SignedInNavigator() {
@@ -7,12 +8,15 @@ function SignedInNavigator() {
 
   // Modal routes are ordinary cards: a native modal would cover sheets and toasts.
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation: route.name.startsWith('(modals)') ? 'slide_from_bottom' : 'default',
-      })}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: route.name.startsWith('(modals)') ? 'slide_from_bottom' : 'default',
+        })}
+      />
+      <BadgeCelebrationHost />
+    </>
   );
 }
 

@@ -1,49 +1,44 @@
-import { profileInputSchema } from '@bendline/core/schemas/user';
-import { zodResolver } from '@hookform/resolvers/zod';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import { useForm } from 'react-hook-form';
-import { queryKeys } from '../../api/query-keys';
 import { useRuntime } from '../../app-shell/runtime-context';
-import { Button } from '../../components/Button';
-import { FormError } from '../../components/form/FormError';
-import { FormField } from '../../components/form/FormField';
-import { createSubmitHandler } from '../../components/form/submit-handler';
+import { requestConfirmation } from '../../components/confirmation';
 import { Header } from '../../components/Header';
-import { Screen, ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/toast';
+import { ProfileFormLayout } from '../riders/ProfileFormLayout';
+import { useProfileForm } from '../riders/use-profile-form';
+import { endSession } from './end-session';
+
+function confirmCancellation(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Leave without saving?',
+    message: "You will be signed out, and what you entered here won't be kept.",
+    confirmLabel: 'Sign out',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
 
 export function ProfileSetupScreen() {
-  const { api, queryClient, sessionStore } = useRuntime();
-  const form = useForm({
-    resolver: zodResolver(profileInputSchema),
-    defaultValues: { displayName: '', handle: '' },
-  });
-  const submitProfile = createSubmitHandler(form, async (body) => {
-    queryClient.setQueryData(queryKeys.account, await api.updateAccount({ body }));
+  const { api, sessionStore } = useRuntime();
+  const profileForm = useProfileForm();
+
+  async function completeSetup() {
     const session = sessionStore.getSession();
     if (session) await sessionStore.saveSession({ ...session, isNew: false });
-  });
+  }
+
+  async function cancelSetup() {
+    if (!profileForm.hasChanges || (await confirmCancellation())) await endSession(api, sessionStore);
+  }
 
   return (
     <Screen>
-      <Header title="Set up your profile" onBack={() => void sessionStore.clearSession()} />
-      <ScreenScrollView>
-        <Text color="muted">This is how other riders will see you.</Text>
-        <FormField control={form.control} name="displayName" label="Name" autoComplete="name" />
-        <FormField
-          control={form.control}
-          name="handle"
-          label="Handle"
-          icon={AtSign}
-          autoCapitalize="none"
-          autoCorrect={false}
-          hint="3 to 20 letters, digits or underscores."
-        />
-      </ScreenScrollView>
-      <ScreenFooter>
-        <FormError control={form.control} />
-        <Button label="Start riding" isLoading={form.formState.isSubmitting} onPress={submitProfile} />
-      </ScreenFooter>
+      <Header title="Set up your profile" onBack={() => void cancelSetup().catch(showErrorToast)} />
+      <ProfileFormLayout profileForm={profileForm} submitLabel="Start riding" onSaved={completeSetup}>
+        <Text variant="small" color="muted" className="mt-auto text-center">
+          This is how other riders see you. You can change it later, and your e-mail stays private.
+        </Text>
+      </ProfileFormLayout>
     </Screen>
   );
 }

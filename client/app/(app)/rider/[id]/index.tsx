@@ -1,0 +1,1 @@
+export { RiderProfileScreen as default } from '../../../../src/features/riders/RiderProfileScreen';
