@@ -2,6 +2,7 @@ import type { RideListItem } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../db/local-database';
 import { upsertServerPhoto } from '../rides/store/ride-photos.db';
 import { evictTracks } from '../rides/store/ride-tracks.db';
+import { removePhoto } from '../rides/store/ride-writes';
 import { deleteRideRows, findRide, upsertRide, type RideKey } from '../rides/store/rides.db';
 import type { JobResult } from './send-job';
 import type { UploadJob } from './upload-job';
@@ -20,7 +21,8 @@ export async function completeJob(db: Queryable, job: UploadJob, result: JobResu
   if (!(await deleteJob(db, job.sequence))) return false;
   if (result.type === 'rideSaved') await storeServerRide(db, job, result.ride);
   if (result.type === 'photoSaved') await upsertServerPhoto(db, job, result.photo);
-  if (result.type === 'rideDeletedRemotely') await deleteRideRows(db, job);
+  if (result.type === 'rideDeleted') await deleteRideRows(db, job);
+  if (result.type === 'targetDeleted' && job.kind === 'createPhoto') await removePhoto(db, job, job.targetId);
   await evictTracks(db, job.accountId);
   return true;
 }

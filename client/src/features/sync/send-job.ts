@@ -13,9 +13,10 @@ export type JobResult =
   | { type: 'rideSaved'; ride: RideListItem }
   | { type: 'photoSaved'; photo: RidePhoto }
   | { type: 'postPublished'; post: Post }
-  /** The job's target is deleted, as this phone asked. */
+  /** The record that `targetId` names is deleted. */
   | { type: 'targetDeleted' }
-  | { type: 'rideDeletedRemotely' };
+  /** The job's ride was deleted on another phone. */
+  | { type: 'rideDeleted' };
 
 interface SendContext {
   api: SyncApi;
@@ -87,16 +88,23 @@ async function sendRequests(job: UploadJob, context: SendContext): Promise<JobRe
   }
 }
 
+/** Finds out whether a 404 or 410 refers to the job's ride or only to its photo or post. */
+async function resolveMissingRecord(job: UploadJob, api: SyncApi, error: unknown): Promise<JobResult> {
+  if (isDeleteJob(job)) return { type: 'targetDeleted' };
+  const isDeleted = hasStatus(error, 410);
+  // Only a 410 may discard a ride that has not been uploaded.
+  const isRideDeleted = job.kind === 'createRide' ? isDeleted : (await fetchRide(api, job.rideId)) === null;
+  if (isRideDeleted) return { type: 'rideDeleted' };
+  if (isDeleted) return { type: 'targetDeleted' };
+  throw error;
+}
+
 /** Every request is idempotent, so a job can be sent again after any error. */
 export async function sendJob(job: UploadJob, context: SendContext): Promise<JobResult> {
   try {
     return await sendRequests(job, context);
   } catch (error) {
-    if (!isMissingRecordError(error)) throw error;
-    if (isDeleteJob(job)) return { type: 'targetDeleted' };
-    if (hasStatus(error, 410)) return { type: 'rideDeletedRemotely' };
-    // A 404 can also refer to an image or a photo, and must never discard a ride that is not uploaded yet.
-    if (job.kind === 'createRide' || (await fetchRide(context.api, job.rideId))) throw error;
-    return { type: 'rideDeletedRemotely' };
+    if (isMissingRecordError(error)) return resolveMissingRecord(job, context.api, error);
+    throw error;
   }
 }

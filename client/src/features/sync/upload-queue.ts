@@ -87,7 +87,6 @@ export function createUploadQueue(storage: RideStorage, options: UploadQueueOpti
 
   return {
     progress: progress.state,
-    processJobs,
     retryJobs,
     setOnline: (isNowOnline: boolean) => {
       const hasReconnected = isNowOnline && !isOnline;

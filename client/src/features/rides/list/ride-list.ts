@@ -43,7 +43,8 @@ export function createRideList(rideStore: RideStore, downloader: RideDownloader,
       await storedList.readRides(requestedRideCount);
       state.setState({ incompleteMonthStartMs: nextPage && getMonthStartMs(nextPage.beforeMs) });
     }
-    state.setState({ isLoading: false });
+    // Guarded, because every scroll step ends here and must not render the list again.
+    if (state.getState().isLoading) state.setState({ isLoading: false });
   }
 
   return {

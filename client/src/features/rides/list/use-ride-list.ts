@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useId, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../../app-shell/runtime-context';
 import { useViewerId } from '../../auth/session-context';
 import { rideQueryKeys } from '../ride-query-keys';
@@ -23,10 +22,7 @@ export function useRideList(bikeId: string | undefined) {
     gcTime: 0,
   });
 
-  const { rides, incompleteMonthStartMs, isLoading, error } = useStore(
-    rideList.state,
-    useShallow((state) => state),
-  );
+  const { rides, incompleteMonthStartMs, isLoading, error } = useStore(rideList.state);
   const rows = useMemo(
     () => groupRidesByMonth(rides, incompleteMonthStartMs),
     [rides, incompleteMonthStartMs],

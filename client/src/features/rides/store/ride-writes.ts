@@ -12,7 +12,7 @@ import { deletePhotoRow, upsertPhoto } from './ride-photos.db';
 import { insertTrack } from './ride-tracks.db';
 import { deleteRideRows, findRide, upsertRide, type RideKey } from './rides.db';
 
-// Each function here changes local rows and queues the matching upload job. Call it in a transaction.
+// These functions change local rows and queue the matching upload jobs. Call them in a transaction.
 // A delete is queued even for a record that seems unsent, because its reply may have been lost.
 
 function createListItem(accountId: string, ride: FinishedRide): RideListItem {
@@ -73,18 +73,23 @@ export async function addPhoto(db: Queryable, key: RideKey, photo: LocalPhoto): 
   return true;
 }
 
-export async function deletePhoto(db: Queryable, key: RideKey, photoId: string) {
+/** Removes the photo from its ride and from queued posts. It queues no job. */
+export async function removePhoto(db: Queryable, key: RideKey, photoId: string) {
   const ride = await findRide(db, key);
   if (!ride || !(await deletePhotoRow(db, key, photoId))) return;
   await upsertRide(db, key.accountId, { ...ride, photoCount: Math.max(0, ride.photoCount - 1) });
   await deleteJobsForTarget(db, key, photoId);
-  await insertJob(db, key, { kind: 'deletePhoto', targetId: photoId });
 
   for (const job of await listRideJobs(db, key)) {
     if (job.kind !== 'createPost') continue;
     const photoIds = job.body.photoIds.filter((id) => id !== photoId);
     await updatePostJob(db, job.sequence, { ...job.body, photoIds });
   }
+}
+
+export async function deletePhoto(db: Queryable, key: RideKey, photoId: string) {
+  await removePhoto(db, key, photoId);
+  await insertJob(db, key, { kind: 'deletePhoto', targetId: photoId });
 }
 
 export async function queuePost(db: Queryable, accountId: string, post: PostInput) {

@@ -1,0 +1,78 @@
+import { setTimeout } from 'node:timers/promises';
+import { createSession as createServerSession } from '@bendline/server/services/auth.service';
+import fc from 'fast-check';
+import { expect, it, onTestFinished } from 'vitest';
+import { createApiClient } from '../../client/src/api/api-client';
+import { decodeRideTrack } from '../../client/src/features/rides/ride-track';
+import { startSharedBackend } from '../support/shared-backend';
+import { startFaultProxy } from '../support/sync/fault-proxy';
+import { runArbitrary } from '../support/sync/random-steps';
+import { createFinishedRide } from '../support/sync/ride-data';
+import { normalizeRecords, runSteps } from '../support/sync/run-steps';
+import { SyncPhone } from '../support/sync/sync-phone';
+import { createJpeg } from '../support/test-images';
+import { createRider } from '../support/test-rider';
+
+const MAX_WAIT_MS = 100;
+
+const backend = await startSharedBackend();
+const jpeg = await createJpeg();
+
+function createPhone(apiUrl) {
+  const createApi = (token, onUnauthorized) =>
+    createApiClient({ apiUrl, getToken: () => token, onUnauthorized });
+  const phone = new SyncPhone(createApi, jpeg);
+  onTestFinished(() => phone.closePhone());
+  return phone;
+}
+
+async function readServerRecords(ownerIds) {
+  const selectRows = (sql) => backend.parts.database.query(sql, [ownerIds]);
+  return {
+    rides: await selectRows('SELECT id, owner_id AS "ownerId", title FROM rides WHERE owner_id = ANY($1)'),
+    photos: await selectRows(
+      'SELECT id, owner_id AS "ownerId", ride_id AS "rideId" FROM ride_photos WHERE owner_id = ANY($1)',
+    ),
+    posts: await selectRows(
+      'SELECT id, author_id AS "ownerId", ride_id AS "rideId" FROM posts WHERE author_id = ANY($1)',
+    ),
+  };
+}
+
+it.each(fc.sample(runArbitrary, { seed: 3, numRuns: 5 }))(
+  'delivers random run %# through the API client to the real server',
+  async ({ steps, faults }) => {
+    const riders = [await createRider(backend), await createRider(backend)];
+    const proxy = await startFaultProxy(backend.url, faults);
+    onTestFinished(() => proxy.stopProxy());
+    const phone = createPhone(proxy.url);
+    const createSession = (accountIndex) => createServerSession(backend.parts, riders[accountIndex].email);
+    const advanceTime = (durationMs) => setTimeout(Math.min(durationMs / 10, MAX_WAIT_MS));
+
+    const { expected } = await runSteps(phone, steps, { createSession, advanceTime });
+    faults.length = 0;
+    phone.setOnline(true);
+    await phone.uploadQueue.retryJobs();
+    for (const accountIndex of riders.keys()) {
+      phone.setSession(await createSession(accountIndex));
+      await phone.uploadQueue.retryJobs();
+    }
+
+    const serverRecords = await readServerRecords(riders.map((rider) => rider.id));
+    expect(normalizeRecords(serverRecords)).toEqual(normalizeRecords(expected));
+  },
+);
+
+it("gives a new phone the ride's points, times and speeds", async () => {
+  const rider = await createRider(backend);
+  const [oldPhone, newPhone] = [createPhone(backend.url), createPhone(backend.url)];
+  for (const phone of [oldPhone, newPhone]) phone.setSession({ userId: rider.id, token: rider.token });
+  const ride = createFinishedRide(oldPhone);
+  await oldPhone.rideStore.saveRide(rider.id, ride);
+  await oldPhone.uploadQueue.retryJobs();
+
+  await newPhone.rideDownloader.downloadRide(rider.id, ride.id);
+
+  const track = await newPhone.rideStore.findTrack(rider.id, ride.id);
+  expect(decodeRideTrack(track, ride.startedAtMs).timedSegments).toEqual(ride.segments);
+});
