@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { ApiError, ConnectionError } from '../../client/src/api/api-error';
-import { ALL_TIME } from '../../client/src/features/rides/store/rides.db';
+import { ALL_TIME } from '../../client/src/features/rides/store/rides-db';
 import { createModelNetwork } from '../support/sync/model-network';
 import { runArbitrary } from '../support/sync/random-steps';
 import { normalizeRecords, runSteps } from '../support/sync/run-steps';

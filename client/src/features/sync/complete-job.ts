@@ -1,12 +1,12 @@
 import type { RideListItem } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../db/local-database';
-import { upsertServerPhoto } from '../rides/store/ride-photos.db';
-import { evictTracks } from '../rides/store/ride-tracks.db';
+import { upsertServerPhoto } from '../rides/store/ride-photos-db';
+import { evictTracks } from '../rides/store/ride-tracks-db';
 import { removePhoto } from '../rides/store/ride-writes';
-import { deleteRideRows, findRide, upsertRide, type RideKey } from '../rides/store/rides.db';
+import { deleteRideRows, findRide, upsertRide, type RideKey } from '../rides/store/rides-db';
 import type { JobResult } from './send-job';
 import type { UploadJob } from './upload-job';
-import { deleteJob, listRideJobs } from './upload-jobs.db';
+import { deleteJob, listRideJobs } from './upload-jobs-db';
 
 /** The server's version can differ, for example by a deleted bike. Queued edits and photos are newer than it. */
 async function storeServerRide(db: Queryable, key: RideKey, serverRide: RideListItem) {

@@ -1,7 +1,7 @@
 import { rideListItemSchema, type Ride, type RideListItem } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../db/local-database';
-import { deleteSyncedPhotos, upsertServerPhoto } from '../rides/store/ride-photos.db';
-import { evictTracks, insertTrack } from '../rides/store/ride-tracks.db';
+import { deleteSyncedPhotos, upsertServerPhoto } from '../rides/store/ride-photos-db';
+import { evictTracks, insertTrack } from '../rides/store/ride-tracks-db';
 import {
   deleteRideRows,
   findRide,
@@ -10,8 +10,8 @@ import {
   type RideFilter,
   type RideKey,
   type TimeRange,
-} from '../rides/store/rides.db';
-import { listQueuedRideIds, listRideJobs } from './upload-jobs.db';
+} from '../rides/store/rides-db';
+import { listQueuedRideIds, listRideJobs } from './upload-jobs-db';
 
 interface RidePage {
   filter: RideFilter;

@@ -2,11 +2,11 @@ import type { Page } from '@bendline/core/schemas/common';
 import type { RideListItem } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../db/local-database';
 import type { RideStorage } from '../rides/store/ride-storage';
-import { hasTrack } from '../rides/store/ride-tracks.db';
-import { ALL_TIME, type RideFilter } from '../rides/store/rides.db';
+import { hasTrack } from '../rides/store/ride-tracks-db';
+import { ALL_TIME, type RideFilter } from '../rides/store/rides-db';
 import { mergeRide, mergeRidePage } from './merge-rides';
 import { fetchRide, type SessionSource } from './sync-api';
-import { listRideJobs } from './upload-jobs.db';
+import { listRideJobs } from './upload-jobs-db';
 
 export interface PagePosition {
   cursor?: string;

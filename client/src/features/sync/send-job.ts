@@ -1,10 +1,10 @@
 import type { Post } from '@bendline/core/schemas/post';
 import { rideListItemSchema, type RideListItem, type RidePhoto } from '@bendline/core/schemas/ride';
 import { ConnectionError, hasStatus } from '../../api/api-error';
-import { listPhotos } from '../rides/store/ride-photos.db';
+import { listPhotos } from '../rides/store/ride-photos-db';
 import type { RideStorage } from '../rides/store/ride-storage';
-import { findTrack } from '../rides/store/ride-tracks.db';
-import { findRide } from '../rides/store/rides.db';
+import { findTrack } from '../rides/store/ride-tracks-db';
+import { findRide } from '../rides/store/rides-db';
 import { MissingFileError } from './retry-policy';
 import { fetchRide, isMissingRecordError, type SyncApi } from './sync-api';
 import { isDeleteJob, type UploadJob } from './upload-job';

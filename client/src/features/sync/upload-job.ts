@@ -1,6 +1,6 @@
 import type { PostInput } from '@bendline/core/schemas/post';
 import type { RideUpdate } from '@bendline/core/schemas/ride';
-import type { RideKey } from '../rides/store/rides.db';
+import type { RideKey } from '../rides/store/rides-db';
 
 export const DELETE_KINDS = ['deleteRide', 'deletePhoto', 'deletePost'] as const;
 

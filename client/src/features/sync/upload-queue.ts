@@ -7,7 +7,7 @@ import { computeRetryState, CONNECTION_RETRY_DELAY_MS, MAX_FAILURE_COUNT } from 
 import { sendJob, type JobResult } from './send-job';
 import type { SessionSource } from './sync-api';
 import type { UploadJob } from './upload-job';
-import { findNextJob, listRideJobs, resetRetryStates, updateRetryState } from './upload-jobs.db';
+import { findNextJob, listRideJobs, resetRetryStates, updateRetryState } from './upload-jobs-db';
 import { createUploadProgress } from './upload-progress';
 
 export interface UploadQueueOptions extends SessionSource {

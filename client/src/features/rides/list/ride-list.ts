@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 import { FIRST_PAGE, type PagePosition, type RideDownloader } from '../../sync/ride-downloader';
 import type { RideStore } from '../store/ride-store';
-import type { RideFilter } from '../store/rides.db';
+import type { RideFilter } from '../store/rides-db';
 import { getMonthStartMs } from './ride-months';
 import { createStoredRideList } from './stored-ride-list';
 

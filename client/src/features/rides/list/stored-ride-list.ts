@@ -2,7 +2,7 @@ import { PAGE_SIZE } from '@bendline/core/limits';
 import type { RideListItem } from '@bendline/core/schemas/ride';
 import { Mutex } from 'async-mutex';
 import type { RideStore } from '../store/ride-store';
-import { ALL_TIME, type RideFilter } from '../store/rides.db';
+import { ALL_TIME, type RideFilter } from '../store/rides-db';
 import { getMonthStartMs } from './ride-months';
 
 const compareLatestFirst = (a: RideListItem, b: RideListItem) =>

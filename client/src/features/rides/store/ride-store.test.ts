@@ -6,7 +6,7 @@ import {
   advanceUntilIdle,
   createSyncFixture,
 } from '../../../../../test/support/sync/sync-fixture';
-import { CACHED_TRACK_COUNT } from './ride-tracks.db';
+import { CACHED_TRACK_COUNT } from './ride-tracks-db';
 
 const PICKED_URI = 'file:///picked.jpg';
 

@@ -1,11 +1,11 @@
 import type { PostInput } from '@bendline/core/schemas/post';
 import type { RideUpdate } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../../db/local-database';
-import { deleteAccountJobs, listPostJobs, listUnsentRides } from '../../sync/upload-jobs.db';
+import { deleteAccountJobs, listPostJobs, listUnsentRides } from '../../sync/upload-jobs-db';
 import type { FinishedRide, LocalPhoto } from '../finished-ride';
-import { listPhotos } from './ride-photos.db';
+import { listPhotos } from './ride-photos-db';
 import type { RideStorage } from './ride-storage';
-import { findTrack, markTrackAccessed } from './ride-tracks.db';
+import { findTrack, markTrackAccessed } from './ride-tracks-db';
 import * as writes from './ride-writes';
 import {
   deleteSyncedRides,
@@ -14,7 +14,7 @@ import {
   listRidesById,
   type RideFilter,
   type TimeRange,
-} from './rides.db';
+} from './rides-db';
 
 type PhotoMetadata = Omit<LocalPhoto, 'fileName'>;
 

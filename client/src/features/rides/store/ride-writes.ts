@@ -5,12 +5,12 @@ import type { PostInput } from '@bendline/core/schemas/post';
 import type { RideListItem, RideUpdate } from '@bendline/core/schemas/ride';
 import { encodeTrack } from '@bendline/core/track/track-codec';
 import type { Queryable } from '../../../db/local-database';
-import { deleteJobsForTarget, insertJob, listRideJobs, updatePostJob } from '../../sync/upload-jobs.db';
+import { deleteJobsForTarget, insertJob, listRideJobs, updatePostJob } from '../../sync/upload-jobs-db';
 import type { FinishedRide, LocalPhoto } from '../finished-ride';
 import { registerFile } from './photo-files';
-import { deletePhotoRow, upsertPhoto } from './ride-photos.db';
-import { insertTrack } from './ride-tracks.db';
-import { deleteRideRows, findRide, upsertRide, type RideKey } from './rides.db';
+import { deletePhotoRow, upsertPhoto } from './ride-photos-db';
+import { insertTrack } from './ride-tracks-db';
+import { deleteRideRows, findRide, upsertRide, type RideKey } from './rides-db';
 
 // These functions change local rows and queue the matching upload jobs. Call them in a transaction.
 // A delete is queued even for a record that seems unsent, because its reply may have been lost.

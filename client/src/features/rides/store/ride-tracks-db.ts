@@ -1,6 +1,6 @@
 import type { EncodedTrack } from '@bendline/core/track/track-codec';
 import type { Queryable } from '../../../db/local-database';
-import type { RideKey } from './rides.db';
+import type { RideKey } from './rides-db';
 
 export const CACHED_TRACK_COUNT = 30;
 

@@ -1,6 +1,6 @@
 import type { PostInput } from '@bendline/core/schemas/post';
 import type { Queryable } from '../../db/local-database';
-import type { RideKey } from '../rides/store/rides.db';
+import type { RideKey } from '../rides/store/rides-db';
 import { DELETE_KINDS, type JobInput, type RetryState, type UploadJob } from './upload-job';
 
 export interface UnsentRide {

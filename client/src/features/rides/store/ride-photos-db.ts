@@ -1,7 +1,7 @@
 import type { RidePhoto } from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../../db/local-database';
 import type { LocalPhoto } from '../finished-ride';
-import type { RideKey } from './rides.db';
+import type { RideKey } from './rides-db';
 
 type PhotoSource = { fileName: string; url: null } | { fileName: null; url: string };
 
