@@ -2,8 +2,16 @@ import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** The SMTP server refused the recipient permanently, so a retry cannot succeed. */
+export class RecipientRejectedError extends Error {}
+
 export interface Mailer {
   sendMail(message: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+function throwMailError(error: Error & { command?: string; responseCode?: number }): never {
+  const isRejected = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500;
+  throw isRejected ? new RecipientRejectedError('RCPT TO was rejected', { cause: error }) : error;
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
@@ -16,7 +24,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 
   return {
     async sendMail(message) {
-      await transport.sendMail({ ...message, from });
+      await transport.sendMail({ ...message, from }).catch(throwMailError);
     },
   };
 }

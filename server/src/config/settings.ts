@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string('must be a postgres:// URL').regex(/^postgres(ql)?:\/\//),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string('must be an e-mail address').includes('@'),
   MEDIA_DIR: z.string('must be a directory path').min(1),
   HOST: z.string('must be a host name or IP address').min(1).default('127.0.0.1'),
@@ -17,13 +17,24 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** An empty variable counts as unset. Throws one line that names each bad setting, without its value. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settingsSchema.safeParse(environment);
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
+  const result = settingsSchema.safeParse(variables);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return environment[name] === undefined ? `${name} is not set` : `${name} ${issue.message}`;
+    return name in variables ? `${name} ${issue.message}` : `${name} is not set`;
   });
-  throw new Error(problems.join('; '));
+  throw new Error([...new Set(problems)].join('; '));
+}
+
+/** Rethrows a failure of `operation` as one line that names the setting it depends on. */
+export function withSettingName<Result>(settingName: string, operation: Promise<Result>): Promise<Result> {
+  return operation.catch((cause: NodeJS.ErrnoException) => {
+    // A refused connection to a host with several addresses has a code but no message.
+    const reason = cause.message.split('\n')[0] || cause.code;
+    throw new Error(`${settingName} is not usable: ${reason}`, { cause });
+  });
 }

@@ -17,6 +17,11 @@ export async function findAccount(db: Queryable, userId: string) {
   return account;
 }
 
+export async function findAccountId(db: Queryable, email: string): Promise<string | undefined> {
+  const [user] = await db.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [email]);
+  return user?.id;
+}
+
 /** Returns false if the account does not exist. */
 export async function lockAccount(db: Queryable, userId: string): Promise<boolean> {
   const rows = await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);

@@ -35,11 +35,18 @@ export async function deleteSignInCode(db: Queryable, emailHash: Buffer) {
   await db.query('DELETE FROM sign_in_codes WHERE email_hash = $1', [emailHash]);
 }
 
-/** Creates the user on first sign-in. */
+export async function deleteExpiredSignInCodes(db: Queryable) {
+  await db.query('DELETE FROM sign_in_codes WHERE expires_at <= now()');
+}
+
+/** Creates the user on first sign-in. The no-op update locks the row against a concurrent suspension. */
 export async function insertSession(db: Queryable, email: string, tokenHash: Buffer) {
-  await db.query('INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO NOTHING', [email]);
   await db.query(
-    'INSERT INTO sessions (token_hash, user_id) SELECT $2, id FROM users WHERE email = $1 AND suspended_at IS NULL',
+    `WITH account AS (
+       INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET created_at = users.created_at
+       RETURNING id, suspended_at
+     )
+     INSERT INTO sessions (token_hash, user_id) SELECT $2, id FROM account WHERE suspended_at IS NULL`,
     [email, tokenHash],
   );
 }

@@ -2,6 +2,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const DEADLOCK_SQLSTATE = '40P01';
+const FOREIGN_KEY_SQLSTATE = '23503';
 const MAX_TRANSACTION_ATTEMPTS = 5;
 // Connection exception, authorization, missing database, insufficient resources, operator intervention.
 const OUTAGE_SQLSTATE = /^(08|28|3D|53|55000|57)/;
@@ -20,6 +21,10 @@ export interface Database extends Queryable {
 
 export function isConstraintViolation(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraint;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_SQLSTATE;
 }
 
 export function throwClassifiedError(error: unknown): never {
@@ -55,6 +60,15 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
   return pool;
 }
 
+/** A broken connection is destroyed instead of reused, which also rolls its transaction back. */
+async function abortTransaction(client: pg.PoolClient, cause: unknown) {
+  if (cause instanceof DatabaseUnavailableError) return client.release(true);
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    () => client.release(true),
+  );
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return {
     ...createQueryable(pool),
@@ -70,11 +84,7 @@ export function createDatabase(pool: pg.Pool): Database {
           client.release();
           return result;
         } catch (error) {
-          // A connection that cannot roll back is destroyed instead of reused.
-          await client.query('ROLLBACK').then(
-            () => client.release(),
-            () => client.release(true),
-          );
+          await abortTransaction(client, error);
           const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_SQLSTATE;
           if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) throw error;
         }

@@ -69,3 +69,10 @@ export async function deleteUnusedImages(db: Queryable, imageIds: string[]): Pro
   );
   return rows.map((row) => row.id);
 }
+
+/** Skips an image that a transaction is attaching or that another server is sweeping. */
+export async function deleteExpiredImages(db: Queryable) {
+  await db.query(
+    'DELETE FROM images WHERE id IN (SELECT id FROM images WHERE expires_at <= now() FOR UPDATE SKIP LOCKED)',
+  );
+}

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { throwClassifiedError } from './database';
@@ -5,10 +6,17 @@ import { throwClassifiedError } from './database';
 interface RateLimiter {
   /** Counts one request, and returns false if `key` is over its limit. */
   tryConsume(key: string): Promise<boolean>;
+  /** Takes back one request that tryConsume counted. */
+  refundRequest(key: string): Promise<void>;
   resetCount(key: string): Promise<void>;
 }
 
 export type RateLimiters = ReturnType<typeof createRateLimiters>;
+
+/** Keeps e-mail and client addresses out of the table, and bounds the key's length. */
+function hashKey(key: string): string {
+  return hash('sha256', key);
+}
 
 function createRateLimiter(
   pool: pg.Pool,
@@ -29,15 +37,18 @@ function createRateLimiter(
   return {
     async tryConsume(key) {
       try {
-        await limiter.consume(key);
+        await limiter.consume(hashKey(key));
         return true;
       } catch (rejection) {
         if (rejection instanceof RateLimiterRes) return false;
         throwClassifiedError(rejection);
       }
     },
+    async refundRequest(key) {
+      await limiter.reward(hashKey(key)).catch(throwClassifiedError);
+    },
     async resetCount(key) {
-      await limiter.delete(key).catch(throwClassifiedError);
+      await limiter.delete(hashKey(key)).catch(throwClassifiedError);
     },
   };
 }

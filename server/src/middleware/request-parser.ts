@@ -3,18 +3,32 @@ import type { Endpoint, ParsedRequest } from '@bendline/core/api/endpoint';
 import { LIMITS } from '@bendline/core/limits';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
+import { ApiError, createFieldError } from '../api-error';
 
 const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 
-const parseMultipartBody = multer({
-  limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 4, fieldSize: 256 },
-}).single('file');
+const parseMultipartBody = promisify(
+  multer({
+    limits: { fileSize: LIMITS.imageBytes, files: 1, parts: 8, fieldSize: 256, fieldNestingDepth: 0 },
+  }).single('file'),
+);
+
+/** multer parses into memory, so each of its errors is the client's, though none has an HTTP status. */
+function throwMultipartError(error: unknown): never {
+  if (error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    throw new ApiError(413, 'too_large', `An image can be at most ${LIMITS.imageBytes / 2 ** 20} MB.`);
+  }
+  throw createFieldError('file', 'Send one image in the "file" part.');
+}
 
 async function readBody(endpoint: Endpoint, request: Request, response: Response): Promise<unknown> {
-  const parseBody = endpoint.isMultipart
-    ? parseMultipartBody
-    : express.json({ limit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES });
-  await promisify(parseBody)(request, response);
+  if (endpoint.isMultipart) {
+    await parseMultipartBody(request, response).catch(throwMultipartError);
+  } else {
+    // Any content type is parsed, so a mislabelled PATCH body is never ignored as an empty update.
+    const options = { limit: endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES, type: () => true };
+    await promisify(express.json(options))(request, response);
+  }
   return request.body ?? {};
 }
 

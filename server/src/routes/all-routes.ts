@@ -3,6 +3,7 @@ import { authRoutes } from './auth.routes';
 import { bikeRoutes } from './bike.routes';
 import { imageRoutes } from './image.routes';
 import { profileRoutes } from './profile.routes';
+import { reportRoutes } from './report.routes';
 import { rideRoutes } from './ride.routes';
 import type { Route } from './route';
 import { socialRoutes } from './social-routes';
@@ -15,4 +16,5 @@ export const allRoutes: Route[] = [
   ...bikeRoutes,
   ...rideRoutes,
   ...profileRoutes,
+  ...reportRoutes,
 ];

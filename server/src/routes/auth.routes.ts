@@ -1,13 +1,14 @@
 import { endpoints } from '@bendline/core/api/endpoints';
 import * as authService from '../services/auth.service';
+import { consumeCode, sendCode } from '../services/sign-in-code.service';
 import { definePublicRoute, defineRoute } from './route';
 
 export const authRoutes = [
   definePublicRoute(endpoints.requestSignInCode, (parts, { body, request }) =>
-    authService.sendSignInCode(parts, body.email, request.ip ?? 'unknown'),
+    sendCode(parts, 'signIn', body.email, request.ip),
   ),
   definePublicRoute(endpoints.verifySignInCode, async (parts, { body }) => {
-    await authService.consumeSignInCode(parts, body.email, body.code);
+    await consumeCode(parts, 'signIn', body.email, body.code);
     return authService.createSession(parts, body.email);
   }),
   defineRoute(endpoints.deleteSession, (parts, { tokenHash }) => authService.deleteSession(parts, tokenHash)),

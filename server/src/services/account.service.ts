@@ -4,10 +4,11 @@ import * as accountDb from '../db/account.db';
 import { isConstraintViolation, type Queryable } from '../db/database';
 import type { ServerParts } from '../server-parts';
 import { runWithAccountLock } from './account-lock.service';
-import { clearSignInState, createUnauthorizedError } from './auth.service';
+import { createUnauthorizedError } from './auth.service';
 import { listEarnedBadges } from './badge.service';
 import { removeDueFiles } from './image-file.service';
 import { attachImages, deleteDetachedImages } from './image.service';
+import { clearCodeState, consumeCode } from './sign-in-code.service';
 
 const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';
 
@@ -50,5 +51,12 @@ export async function deleteAccount(parts: ServerParts, userId: string) {
   );
   await removeDueFiles(parts);
   await parts.rateLimiters.writesPerUser.resetCount(userId);
-  if (email) await clearSignInState(parts, email);
+  if (email) await clearCodeState(parts, email);
+}
+
+/** Also succeeds if `email` has no account. */
+export async function deleteAccountByCode(parts: ServerParts, email: string, code: string) {
+  await consumeCode(parts, 'deleteAccount', email, code);
+  const userId = await accountDb.findAccountId(parts.database, email);
+  if (userId) await deleteAccount(parts, userId);
 }

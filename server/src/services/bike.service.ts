@@ -4,13 +4,12 @@ import type { Page } from '@bendline/core/schemas/common';
 import { ApiError, createFieldError, createNotFoundError } from '../api-error';
 import * as bikeDb from '../db/bike.db';
 import type { Queryable } from '../db/database';
-import { isRiderVisible } from '../db/visibility.db';
 import { insertTombstones } from '../db/tombstone-insert.db';
 import type { ServerParts } from '../server-parts';
 import { runWithAccountLock } from './account-lock.service';
 import { removeDueFiles } from './image-file.service';
 import { attachImages, deleteDetachedImages } from './image.service';
-import { rejectDeletedId } from './social-access.service';
+import { rejectDeletedId, requireVisibleRider } from './social-access.service';
 
 async function getOwnBike(db: Queryable, ownerId: string, bikeId: string): Promise<Bike> {
   const bike = await bikeDb.findOwnBike(db, ownerId, bikeId);
@@ -41,9 +40,7 @@ export async function listBikes(
   viewerId: string,
   ownerId: string,
 ): Promise<Page<Bike>> {
-  if (ownerId !== viewerId && !(await isRiderVisible(database, viewerId, ownerId))) {
-    throw createNotFoundError('rider');
-  }
+  await requireVisibleRider(database, viewerId, ownerId);
   return { items: await bikeDb.listBikes(database, viewerId, ownerId), nextCursor: null };
 }
 

@@ -6,7 +6,7 @@ import type { ServerParts } from '../server-parts';
 
 const UPLOAD_TIMEOUT_MINUTES = 5;
 
-function getFileName(storageKey: string, size: ImageSize): string {
+export function getImageFileName(storageKey: string, size: ImageSize): string {
   return `${storageKey}-${size}.jpg`;
 }
 
@@ -18,13 +18,13 @@ export async function writeImageFiles(
   const storageKey = randomUUID();
   await fileRemovalDb.scheduleFileRemoval(database, storageKey, UPLOAD_TIMEOUT_MINUTES);
   await Promise.all(
-    files.map(({ size, content }) => mediaStorage.writeFile(getFileName(storageKey, size), content)),
+    files.map(({ size, content }) => mediaStorage.writeFile(getImageFileName(storageKey, size), content)),
   );
   return storageKey;
 }
 
 export function readImageFile({ mediaStorage }: ServerParts, storageKey: string, size: ImageSize) {
-  return mediaStorage.readFile(getFileName(storageKey, size));
+  return mediaStorage.readFile(getImageFileName(storageKey, size));
 }
 
 /**
@@ -35,7 +35,7 @@ export async function removeDueFiles({ database, mediaStorage, logger }: ServerP
   try {
     for (const storageKey of await fileRemovalDb.listDueStorageKeys(database)) {
       await Promise.all(
-        imageSizeSchema.options.map((size) => mediaStorage.removeFile(getFileName(storageKey, size))),
+        imageSizeSchema.options.map((size) => mediaStorage.removeFile(getImageFileName(storageKey, size))),
       );
       await fileRemovalDb.deleteFileRemoval(database, storageKey);
     }

@@ -12,8 +12,13 @@ export async function getProfile(
 ): Promise<Profile> {
   const row = await findVisibleProfile(database, viewerId, riderId);
   if (!row) throw createNotFoundError('rider');
-  const { badgeTimes, ...profile } = row;
-  return { ...profile, badges: listEarnedBadges(badgeTimes) };
+  const { badgeTimes, handle, displayName, ...profile } = row;
+  return {
+    ...profile,
+    handle: handle ?? '',
+    displayName: displayName ?? '',
+    badges: listEarnedBadges(badgeTimes),
+  };
 }
 
 export function searchRiders(

@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { startSharedBackend } from '../support/shared-backend';
+import { uploadImage } from '../support/test-images';
+import { createRider, type TestRider } from '../support/test-rider';
+import { addRidePhoto, createRide } from '../support/test-rides';
+
+const backend = await startSharedBackend();
+
+async function listBadgeNames(rider: TestRider) {
+  return (await rider.api.getAccount()).badges.map((badge) => badge.name);
+}
+
+test('concurrent saves that together reach a threshold earn its badge', async () => {
+  const rider = await createRider(backend);
+  await Promise.all(Array.from({ length: 10 }, () => createRide(rider, { distanceM: 10_100 })));
+  expect(await listBadgeNames(rider)).toEqual(['First Ride', 'Century', 'Ride Lover']);
+});
+
+test('the 25th photo earns Memory Maker', async () => {
+  const rider = await createRider(backend);
+  const [ride, image] = [await createRide(rider), await uploadImage(rider)];
+  await Promise.all(Array.from({ length: 25 }, () => addRidePhoto(rider, ride.id, { imageId: image.id })));
+  expect(await listBadgeNames(rider)).toEqual(['First Ride', 'Memory Maker']);
+});
+
+test('a badge stays, with its time, after its ride is deleted', async () => {
+  const rider = await createRider(backend);
+  const ride = await createRide(rider, { distanceM: 101_000 });
+  const { badges } = await rider.api.getAccount();
+  await rider.api.deleteRide({ params: ride });
+  await createRide(rider);
+  expect((await rider.api.getAccount()).badges).toEqual(badges);
+});
