@@ -9,7 +9,7 @@ export function buildPostCardColumns(viewerId: string): string {
     ${buildTimestampSql('post.created_at')} AS "createdAt",
     post.caption,
     post.visibility,
-    (SELECT coalesce(nickname, make || ' ' || model) FROM bikes WHERE bikes.id = post.bike_id) AS "bikeName",
+    post.bike_name AS "bikeName",
     post.thumbnail_route AS "thumbnailRoute",
     post.distance_m AS "distanceM",
     post.moving_seconds AS "movingSeconds",

@@ -43,8 +43,8 @@ export async function insertPost(
   const { route, thumbnailRoute, distanceM, movingSeconds, bends } = view.preview;
   const insertedRows = await transaction.query(
     `INSERT INTO posts (id, visibility, caption, hide_ends, distance_m, moving_seconds, bend_count, bend_rating,
-       thumbnail_route, author_id, ride_id, bike_id)
-     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, owner_id, id, bike_id
+       thumbnail_route, author_id, ride_id, bike_name)
+     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, owner_id, id, get_bike_name(bike_id)
      FROM rides WHERE owner_id = $10 AND id = $11
      ON CONFLICT DO NOTHING RETURNING id`,
     [

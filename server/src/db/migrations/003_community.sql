@@ -43,7 +43,7 @@ CREATE TABLE posts (
   bend_rating text NOT NULL,
   thumbnail_route json NOT NULL,
   -- Triggers keep the remaining columns current.
-  bike_id uuid,
+  bike_name text,
   cover_image_id uuid,
   photo_count integer NOT NULL DEFAULT 0,
   like_count integer NOT NULL DEFAULT 0,
@@ -230,15 +230,34 @@ CREATE TRIGGER count_inserts AFTER INSERT ON post_photos REFERENCING NEW TABLE A
 CREATE TRIGGER count_deletes AFTER DELETE ON post_photos REFERENCING OLD TABLE AS changed_rows
   EXECUTE FUNCTION update_post_photo_columns();
 
-CREATE FUNCTION copy_bike_to_posts() RETURNS trigger
+CREATE FUNCTION get_bike_name(bike_id uuid) RETURNS text
+LANGUAGE sql STABLE AS $$
+  SELECT coalesce(nickname, make || ' ' || model) FROM bikes WHERE id = bike_id
+$$;
+
+-- Also fires when a bike is deleted, which clears bike_id on its rides.
+CREATE FUNCTION copy_ride_bike_name() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE posts SET bike_id = NEW.bike_id WHERE ride_id = NEW.id;
+  UPDATE posts SET bike_name = get_bike_name(NEW.bike_id) WHERE ride_id = NEW.id;
   RETURN NULL;
 END
 $$;
-CREATE TRIGGER copy_bike_to_posts AFTER UPDATE OF bike_id ON rides
-  FOR EACH ROW WHEN (OLD.bike_id IS DISTINCT FROM NEW.bike_id) EXECUTE FUNCTION copy_bike_to_posts();
+CREATE TRIGGER copy_ride_bike_name AFTER UPDATE OF bike_id ON rides
+  FOR EACH ROW WHEN (OLD.bike_id IS DISTINCT FROM NEW.bike_id) EXECUTE FUNCTION copy_ride_bike_name();
+
+CREATE FUNCTION copy_edited_bike_name() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  new_name text := get_bike_name(NEW.id);
+BEGIN
+  UPDATE posts SET bike_name = new_name WHERE ride_id IN (SELECT id FROM rides WHERE bike_id = NEW.id);
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER copy_edited_bike_name AFTER UPDATE OF nickname, make, model ON bikes
+  FOR EACH ROW WHEN ((OLD.nickname, OLD.make, OLD.model) IS DISTINCT FROM (NEW.nickname, NEW.make, NEW.model))
+  EXECUTE FUNCTION copy_edited_bike_name();
 
 -- A deleted account leaves no tombstones, and the comments of a deleted post need none.
 CREATE FUNCTION insert_tombstone() RETURNS trigger
