@@ -54,3 +54,6 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   PROVIDER_GOOGLE: 'google',
 }));
+
+// Only Metro can import CSS.
+jest.mock('../../client/global.css', () => ({}));

@@ -8,6 +8,8 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { ActiveRideBar } from '../features/record/ActiveRideBar';
+import { ActiveRideHost } from '../features/record/ActiveRideHost';
 
 const TABS = [
   { name: 'index', label: 'Feed', icon: House },
@@ -58,12 +60,25 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+function renderBottomBars(props: BottomTabBarProps) {
+  const isRecordTab = props.state.routes[props.state.index]?.name === 'record';
+  return (
+    <>
+      {!isRecordTab && <ActiveRideBar />}
+      <TabBar {...props} />
+    </>
+  );
+}
+
 export function TabsLayout() {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={renderBottomBars}>
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <ActiveRideHost />
+    </>
   );
 }

@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { useServices } from '../../../app-shell/runtime-context';
+import { createPhotoMarkers } from '../../../components/route/route-markers';
+import type { MapCamera, MapLine, MapMarker, MapPadding } from '../../../services/map';
+import { useTheme } from '../../../theme/theme-context';
+import { useLocalPhotos } from '../../rides/use-local-photos';
+import { useRecorderState } from '../recorder-context';
+import { createChunkConverter } from './chunk-lines';
+import { PositionArrow } from './PositionArrow';
+
+const FOLLOW_ZOOM = 15.5;
+const FREE_CAMERA: MapCamera = { kind: 'free' };
+// Constant elements, because a native marker is redrawn whenever its content is a new element.
+const HEADING_ARROW = <PositionArrow hasHeading />;
+const POSITION_DOT = <PositionArrow hasHeading={false} />;
+
+function useLiveLines(): MapLine[] {
+  const color = useTheme().colors.accentText;
+  const convertChunk = useMemo(() => createChunkConverter(color), [color]);
+  return useRecorderState((state) => state.liveLine).map(convertChunk);
+}
+
+function usePhotoMarkers(): MapMarker[] {
+  const photos = useLocalPhotos(useRecorderState((state) => state.ride?.photos) ?? []);
+  return useMemo(() => createPhotoMarkers(photos), [photos]);
+}
+
+interface LiveMapProps {
+  isFollowing: boolean;
+  isHeadingUp: boolean;
+  padding: MapPadding;
+  onUserPan: () => void;
+}
+
+/** The only component that re-renders on every fix. */
+export function LiveMap({ isFollowing, isHeadingUp, padding, onUserPan }: LiveMapProps) {
+  const { MapView } = useServices();
+  const { scheme } = useTheme();
+  const position = useRecorderState((state) => state.position);
+  const headingDeg = useRecorderState((state) => state.headingDeg);
+  const lines = useLiveLines();
+
+  const cameraHeadingDeg = isHeadingUp ? (headingDeg ?? 0) : 0;
+  const camera = useMemo<MapCamera>(
+    () =>
+      isFollowing && position
+        ? { kind: 'follow', center: position, headingDeg: cameraHeadingDeg, zoom: FOLLOW_ZOOM }
+        : FREE_CAMERA,
+    [isFollowing, position, cameraHeadingDeg],
+  );
+
+  const markers = [...usePhotoMarkers()];
+  if (position)
+    markers.push({
+      id: 'position',
+      coordinate: position,
+      content: headingDeg === null ? POSITION_DOT : HEADING_ARROW,
+      accessibilityLabel: 'Your position',
+      rotationDeg: headingDeg ?? 0,
+      zIndex: 10,
+    });
+
+  return (
+    <MapView
+      camera={camera}
+      padding={padding}
+      lines={lines}
+      markers={markers}
+      scheme={scheme}
+      isInteractive
+      onUserPan={onUserPan}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import Compass from 'lucide-react-native/icons/compass';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { playHaptic } from '../../../components/haptics';
+import { IconButton } from '../../../components/IconButton';
+import { LiveMap } from './LiveMap';
+
+/** The map extends this far under the rounded corners of the panel below it. */
+const PANEL_OVERLAP = 24;
+const MAP_BUTTON_SIZE = 64;
+
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
+
+/** The live map with its camera buttons. `children` are stacked over its top edge. */
+export function RecordMap({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [isHeadingUp, setIsHeadingUp] = useState(false);
+
+  function followPosition() {
+    playHaptic('tap');
+    setIsFollowing(true);
+  }
+
+  function toggleOrientation() {
+    setIsHeadingUp(!isHeadingUp);
+    followPosition();
+  }
+
+  return (
+    <View className="flex-1" style={{ marginBottom: -PANEL_OVERLAP }}>
+      <LiveMap
+        isFollowing={isFollowing}
+        isHeadingUp={isHeadingUp}
+        padding={{ top: overlayHeight, right: 0, bottom: PANEL_OVERLAP, left: 0 }}
+        onUserPan={() => setIsFollowing(false)}
+      />
+      <View className="absolute bottom-10 right-4 gap-2">
+        {!isFollowing && (
+          <IconButton
+            icon={LocateFixed}
+            label="Recentre"
+            color="accentText"
+            size={MAP_BUTTON_SIZE}
+            isFloating
+            onPress={followPosition}
+          />
+        )}
+        <IconButton
+          icon={isHeadingUp ? Navigation2 : Compass}
+          label={isHeadingUp ? 'Switch to north up' : 'Switch to heading up'}
+          size={MAP_BUTTON_SIZE}
+          isFloating
+          onPress={toggleOrientation}
+        />
+      </View>
+      <View
+        className="absolute inset-x-0 top-0 gap-2 px-4"
+        style={[styles.overlay, { paddingTop: top }]}
+        onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
