@@ -18,3 +18,8 @@ export function isAccurateFix({ accuracyM }: Fix): boolean {
 export function getReportedSpeedMps({ speedMps }: Fix): number | null {
   return speedMps !== null && speedMps >= 0 && speedMps <= LIMITS.speedMps ? speedMps : null;
 }
+
+/** True if `speedMps` exceeds `referenceMps` by more than two measurements of one movement can differ. */
+export function isMuchFaster(speedMps: number, referenceMps: number): boolean {
+  return speedMps > referenceMps * 1.5 + 2;
+}

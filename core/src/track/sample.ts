@@ -1,6 +1,8 @@
 import type { Coordinate } from '../geo/coordinate';
 import { computeDistanceM } from '../geo/distance';
 
+const MAX_STOPPED_SPEED_MPS = 0.5;
+
 /** A usable fix inside the track pipeline, with its position rounded to 5 decimals. */
 export interface Sample extends Coordinate {
   index: number;
@@ -25,4 +27,8 @@ export function getDistanceM(from: Sample, to: Sample): number {
 
 export function getSpeedMps(from: Sample, to: Sample): number {
   return (getDistanceM(from, to) * 1000) / (to.timeMs - from.timeMs);
+}
+
+export function isReportedStopped({ reportedSpeedMps }: Sample): boolean {
+  return reportedSpeedMps !== null && reportedSpeedMps < MAX_STOPPED_SPEED_MPS;
 }

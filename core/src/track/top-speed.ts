@@ -9,14 +9,14 @@ export interface Step {
 const MIN_STEP_COUNT = 3;
 const DEVICE_WINDOW_SECONDS = 3;
 /** Positions are noisier than the device's Doppler speed, so they need a longer window. */
-const POSITION_WINDOW_SECONDS = 6;
+export const POSITION_WINDOW_SECONDS = 6;
 /** An average over this long is sustained however few steps it has, as in a tunnel or a sparse import. */
 const SPARSE_WINDOW_SECONDS = 30;
 /** A window counts for at most this multiple of its slowest step, so one position jump cannot raise it. */
-const MAX_AVERAGE_TO_SLOWEST_RATIO = 1.05;
+const MAX_AVERAGE_TO_SLOWEST_RATIO = 1.02;
 
-/** The speed held over the last few seconds of `steps`; 0 if they are too few or it is below `floorMps`. */
-export function computeSustainedSpeedMps(steps: readonly Step[], floorMps: number): number {
+/** The speed held over the last few seconds of `steps`; 0 if they are too few. */
+export function computeSustainedSpeedMps(steps: readonly Step[]): number {
   let distanceM = 0;
   let seconds = 0;
   let positionLimitMps = Infinity;
@@ -32,7 +32,6 @@ export function computeSustainedSpeedMps(steps: readonly Step[], floorMps: numbe
       positionLimitMps,
       (MAX_AVERAGE_TO_SLOWEST_RATIO * step.distanceM) / step.seconds,
     );
-    if (deviceLimitMps <= floorMps && positionLimitMps <= floorMps) return 0;
 
     const hasEnoughSteps = stepCount >= MIN_STEP_COUNT;
     if (hasEnoughSteps && deviceLimitMps > 0 && seconds >= DEVICE_WINDOW_SECONDS) return deviceLimitMps;

@@ -1,5 +1,6 @@
+import { isMuchFaster } from '../fix-quality';
 import { getDistanceM, type Sample } from '../sample';
-import { computeSustainedSpeedMps, type Step } from '../top-speed';
+import { computeSustainedSpeedMps, POSITION_WINDOW_SECONDS, type Step } from '../top-speed';
 import type { TrackPoint, TrackStats } from '../types';
 
 const MIN_MOVING_SPEED_MPS = 1;
@@ -8,7 +9,7 @@ const RECENT_STEP_COUNT = 200;
 
 /** Null if the device reports 0 although the position moved, or far more than the positions show. */
 function getDeviceSpeedMps({ reportedSpeedMps }: Sample, stepSpeedMps: number): number | null {
-  return reportedSpeedMps && reportedSpeedMps <= stepSpeedMps * 1.5 + 2 ? reportedSpeedMps : null;
+  return reportedSpeedMps && !isMuchFaster(reportedSpeedMps, stepSpeedMps) ? reportedSpeedMps : null;
 }
 
 /** The last stage: collects the kept points and their figures. A segment needs two points to exist. */
@@ -21,10 +22,11 @@ export function createMeasurementStage() {
   let timeOffsetMs = 0;
   let distanceM = 0;
   let movingMs = 0;
+  let movingDistanceM = 0;
   let maxSpeedMps = 0;
 
   function addPoint({ lat, lng, timeMs }: Sample, speedMps: number) {
-    points.push({ lat, lng, timeMs: Math.round(timeMs + timeOffsetMs), speedMps });
+    points.push({ lat, lng, timeMs: timeMs + timeOffsetMs, speedMps });
   }
 
   function openSegment(first: Sample, stepSpeedMps: number) {
@@ -43,16 +45,19 @@ export function createMeasurementStage() {
     const stepMs = sample.timeMs - from.timeMs;
     const stepSpeedMps = (stepM * 1000) / stepMs;
     const deviceSpeedMps = getDeviceSpeedMps(sample, stepSpeedMps);
+    const speedMps = deviceSpeedMps ?? stepSpeedMps;
     if (points.length === 0) openSegment(from, stepSpeedMps);
-    addPoint(sample, deviceSpeedMps ?? stepSpeedMps);
+    addPoint(sample, speedMps);
 
     distanceM += stepM;
-    if (stepSpeedMps >= MIN_MOVING_SPEED_MPS) movingMs += stepMs;
+    if (stepSpeedMps >= MIN_MOVING_SPEED_MPS) {
+      movingMs += stepMs;
+      movingDistanceM += stepM;
+    }
 
     recentSteps.push({ distanceM: stepM, seconds: stepMs / 1000, deviceSpeedMps });
     if (recentSteps.length === 2 * RECENT_STEP_COUNT) recentSteps = recentSteps.slice(RECENT_STEP_COUNT);
-    const sustainedSpeedMps = computeSustainedSpeedMps(recentSteps, maxSpeedMps);
-    if (sustainedSpeedMps > maxSpeedMps) maxSpeedMps = sustainedSpeedMps;
+    if (speedMps > maxSpeedMps) maxSpeedMps = Math.max(maxSpeedMps, computeSustainedSpeedMps(recentSteps));
   }
 
   function endSegment() {
@@ -65,7 +70,10 @@ export function createMeasurementStage() {
     // Whole seconds, as the server stores them, so that both sides derive the same average.
     const movingSeconds = Math.round(movingMs / 1000);
     const avgSpeedMps = movingSeconds > 0 ? distanceM / movingSeconds : 0;
-    return { distanceM, movingSeconds, maxSpeedMps, avgSpeedMps };
+    // A ride of short bursts fills no top-speed window, so their average stands in.
+    const hasOnlyBursts = maxSpeedMps < MIN_MOVING_SPEED_MPS && movingSeconds >= POSITION_WINDOW_SECONDS;
+    const topSpeedMps = hasOnlyBursts ? (movingDistanceM * 1000) / movingMs : maxSpeedMps;
+    return { distanceM, movingSeconds, maxSpeedMps: topSpeedMps, avgSpeedMps };
   }
 
   return { segments, addSample, endSegment, getStats, hasOpenSegment: () => points.length > 0 };

@@ -3,22 +3,24 @@ import { getDistanceM, getSpeedMps, type Sample, type TrackStage } from '../samp
 /** A spike is travelled faster than the road before it. A U-turn is not. */
 const MIN_SPIKE_SPEED_RATIO = 1.25;
 const MIN_SPIKE_OFFSET_M = 10;
-const MAX_TURN_ACCELERATION_MPS2 = 5;
-const MAX_ACCELERATION_MPS2 = 10;
+const MAX_ACCELERATION_MPS2 = 5;
 /** The average speed over a longer gap can hide a jump. */
 const MAX_UNCHECKED_GAP_MS = 3000;
 
 /** True if `middle` lies further off the line between its neighbours than a turn in that time could reach. */
 function isSpike(before: Sample, middle: Sample, after: Sample, priorSpeedMps: number): boolean {
-  const peakSpeedMps = Math.max(getSpeedMps(before, middle), getSpeedMps(middle, after));
+  const outSpeedMps = getSpeedMps(before, middle);
+  const peakSpeedMps = Math.max(outSpeedMps, getSpeedMps(middle, after));
   if (peakSpeedMps <= priorSpeedMps * MIN_SPIKE_SPEED_RATIO) return false;
+  // If skipping `middle` makes the track faster, the outlier is `after`.
+  if (getSpeedMps(before, after) > outSpeedMps * MIN_SPIKE_SPEED_RATIO) return false;
 
   const outM = getDistanceM(before, middle);
   const backM = getDistanceM(middle, after);
   const triangleHeightM = Math.sqrt(Math.max(0, (outM + backM) ** 2 - getDistanceM(before, after) ** 2)) / 2;
   const offsetM = Math.min(triangleHeightM, outM, backM);
   const seconds = Math.min(middle.timeMs - before.timeMs, after.timeMs - middle.timeMs) / 1000;
-  return offsetM > Math.max(MIN_SPIKE_OFFSET_M, (MAX_TURN_ACCELERATION_MPS2 * seconds ** 2) / 2);
+  return offsetM > Math.max(MIN_SPIKE_OFFSET_M, (MAX_ACCELERATION_MPS2 * seconds ** 2) / 2);
 }
 
 /** A segment's first and last samples have one neighbour, so they are judged by acceleration. */
@@ -43,17 +45,16 @@ export function createSpikeStage(next: TrackStage): TrackStage {
 
   function resolveSuspect(before: Sample, middle: Sample, after: Sample) {
     suspect = undefined;
-    if (isSpike(before, middle, after, lastSpeedMps ?? 0) && !isBadStart(before, middle, after)) {
+    const isFirstStep = lastSpeedMps === undefined;
+    if (isFirstStep && isJump(before, middle, getSpeedMps(middle, after))) {
+      last = middle;
+      addSample(after);
+    } else if (isSpike(before, middle, after, lastSpeedMps ?? 0)) {
       acceptStep(before, after);
-      return;
+    } else {
+      acceptStep(before, middle);
+      addSample(after);
     }
-    if (isBadStart(before, middle, after)) last = middle;
-    else acceptStep(before, middle);
-    addSample(after);
-  }
-
-  function isBadStart(first: Sample, second: Sample, third: Sample): boolean {
-    return lastSpeedMps === undefined && isJump(first, second, getSpeedMps(second, third));
   }
 
   function addSample(sample: Sample) {

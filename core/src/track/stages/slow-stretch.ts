@@ -1,0 +1,118 @@
+import { getDistanceM, getSpeedMps, isReportedStopped, type Sample } from '../sample';
+
+const MIN_DRIFT_RADIUS_M = 20;
+const DRIFT_RADIUS_PER_ACCURACY = 3;
+const ASSUMED_ACCURACY_M = 10;
+/** Net movement slower than this is drift. A slow walk is two to three times as fast. */
+const MAX_DRIFT_SPEED_MPS = 0.3;
+const MIN_WALKING_SPEED_MPS = 0.5;
+/** A longer step is not a jump: the device's speed at its end says little about it. */
+const MAX_JUMP_SECONDS = 5;
+const MAX_SAMPLE_COUNT = 60;
+
+// In drift radii.
+const MIN_NET_MOVEMENT = 0.6;
+const MIN_DETOUR = 0.25;
+const MAX_DRIFT = 4;
+
+/** The distance between two samples, less what drift could cover in the time between them. */
+function computeNetMovementM(from: Sample, to: Sample): number {
+  return getDistanceM(from, to) - (MAX_DRIFT_SPEED_MPS * (to.timeMs - from.timeMs)) / 1000;
+}
+
+function findHighestScoring(
+  samples: readonly Sample[],
+  getScore: (sample: Sample) => number,
+  minScore: number,
+) {
+  let best: Sample | undefined;
+  let bestScore = minScore;
+  for (const sample of samples) {
+    const score = getScore(sample);
+    if (score <= bestScore) continue;
+    best = sample;
+    bestScore = score;
+  }
+  return best;
+}
+
+/** The samples since the last kept one, the anchor, while it is unclear whether they are movement or drift. */
+export class SlowStretch {
+  private readonly samples: Sample[] = [];
+  private newest: Sample;
+  private largestJumpM = 0;
+  private isConfirmedByDevice = true;
+
+  constructor(private readonly anchor: Sample) {
+    this.newest = anchor;
+  }
+
+  addSample(sample: Sample) {
+    const seconds = (sample.timeMs - this.newest.timeMs) / 1000;
+    const jumpM = getDistanceM(this.newest, sample) - (sample.reportedSpeedMps ?? 0) * seconds;
+    if (seconds <= MAX_JUMP_SECONDS && jumpM > this.largestJumpM) this.largestJumpM = jumpM;
+    if (sample.reportedSpeedMps === null || isReportedStopped(sample)) this.isConfirmedByDevice = false;
+    if (this.samples.push(sample) > MAX_SAMPLE_COUNT) this.samples.shift();
+    this.newest = sample;
+  }
+
+  /** True once the rider is outside the drift radius, having got there faster than drift would. */
+  hasLeftAnchor(): boolean {
+    const radiusM = this.getDriftRadiusM();
+    const distanceM = getDistanceM(this.anchor, this.newest);
+    if (distanceM < radiusM) return false;
+    if (distanceM >= radiusM * MAX_DRIFT) return true;
+    return computeNetMovementM(this.findDeparture(), this.newest) >= radiusM * MIN_NET_MOVEMENT;
+  }
+
+  /** The weaker test for the end of a segment, where there is no later sample to wait for. */
+  hasWalkingPace(): boolean {
+    return getSpeedMps(this.anchor, this.newest) >= MIN_WALKING_SPEED_MPS;
+  }
+
+  /** Selects the departure, the sharpest corner, each stop and start, and the last `ridingStepCount` steps. */
+  selectKeptSamples(ridingStepCount: number): Sample[] {
+    const { samples } = this;
+    const departure = this.findDeparture();
+    const departureIndex = samples.indexOf(departure);
+    // One fast step alone is as likely to be noise.
+    const ridingIndex = samples.length - 1 - (ridingStepCount > 1 ? ridingStepCount : 0);
+    const corner = this.findCorner(departure, samples.slice(departureIndex + 1));
+    return samples.filter((sample, index) => {
+      if (index >= ridingIndex || sample === departure || sample === corner) return true;
+      return (
+        index > departureIndex &&
+        isReportedStopped(sample) !== isReportedStopped(samples[index + 1] ?? sample)
+      );
+    });
+  }
+
+  /** How far drift could reach. A jump that the device's speed does not explain shows that it reaches further. */
+  private getDriftRadiusM(): number {
+    const accuracyM = Math.max(
+      this.anchor.accuracyM ?? ASSUMED_ACCURACY_M,
+      this.newest.accuracyM ?? ASSUMED_ACCURACY_M,
+    );
+    const radiusM = (DRIFT_RADIUS_PER_ACCURACY * accuracyM) / (this.isConfirmedByDevice ? 2 : 1);
+    return Math.max(MIN_DRIFT_RADIUS_M, radiusM) + this.largestJumpM;
+  }
+
+  /** A smaller detour is taken for noise. */
+  private getMinDetourM(): number {
+    return this.getDriftRadiusM() * MIN_DETOUR + this.largestJumpM;
+  }
+
+  /** Where the rider set off from. The anchor is preferred, or noise would add a detour to each stretch of a walk. */
+  private findDeparture(): Sample {
+    const getMovementM = (sample: Sample) => computeNetMovementM(sample, this.newest);
+    const minMovementM = getMovementM(this.anchor) + this.getMinDetourM();
+    return findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
+  }
+
+  private findCorner(departure: Sample, candidates: readonly Sample[]): Sample | undefined {
+    const getLengthViaM = (sample: Sample) =>
+      getDistanceM(departure, sample) + getDistanceM(sample, this.newest);
+    const minLengthM = getDistanceM(departure, this.newest) + this.getMinDetourM();
+    return findHighestScoring(candidates, getLengthViaM, minLengthM);
+  }
+}

@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+import {
+  addNoise,
+  changeFixes,
+  createFixes,
+  moveFix,
+  overrideFixes,
+} from '../../../../test/support/test-fixes';
+import { buildTrack } from '../build-track';
+import type { Fix } from '../types';
+
+const SEEDS = [1, 2, 3, 4, 5];
+const PARKED = createFixes([{ seconds: 1200, speedMps: 0 }], { accuracyM: 10 });
+
+const getStats = (fixes: Fix[]) => buildTrack([fixes]).stats;
+const getDistanceError = (fixes: Fix[], expectedM: number) =>
+  Math.abs(getStats(fixes).distanceM / expectedM - 1);
+
+test.each([0, null])('20 minutes of drift with speed %s add under 40 m', (speedMps) => {
+  for (const seed of SEEDS) {
+    const fixes = addNoise(overrideFixes(PARKED, { speedMps }), { sigmaM: 6, correlation: 0.97, seed });
+    expect(getStats(fixes).distanceM).toBeLessThan(40);
+  }
+});
+
+test.each([6, 40])('a parked position that flips by %d m adds nothing', (distanceM) => {
+  const fixes = PARKED.map((fix, index) => moveFix(fix, (index % 2) * distanceM));
+  expect(getStats(fixes).distanceM).toBe(0);
+});
+
+test('a parked position that is 80 m off for ten seconds adds nothing', () => {
+  expect(getStats(changeFixes(addNoise(PARKED), 100, 10, (fix) => moveFix(fix, 80))).distanceM).toBe(0);
+});
+
+test.each([
+  [1.25, 1.25],
+  [1.25, null],
+  [0.9, 0],
+  [0.6, 0],
+])('a noisy 500 m walk at %d m/s with speed %s is within 10 percent', (paceMps, speedMps) => {
+  const walk = overrideFixes(createFixes([{ seconds: 500 / paceMps, speedMps: paceMps }]), { speedMps });
+  for (const seed of SEEDS) expect(getDistanceError(addNoise(walk, { seed }), 500)).toBeLessThan(0.1);
+});
+
+test.each([90, 180])('a walk that turns by %d degrees every 50 m is within 10 percent', (turnDeg) => {
+  const walk = createFixes(Array(10).fill({ seconds: 40, speedMps: 1.25, turnDeg }));
+  expect(getDistanceError(addNoise(walk), 500)).toBeLessThan(0.1);
+});
+
+test('a fuel stop adds no moving time', () => {
+  const leg = { seconds: 100, speedMps: 20 };
+  const fixes = addNoise(createFixes([leg, { seconds: 600, speedMps: 0 }, leg]));
+  expect(getStats(fixes).movingSeconds).toBeCloseTo(200, -1);
+});
+
+test.each([2, 15])('stop-and-go traffic at %d m/s counts only the going', (speedMps) => {
+  const cycle = [
+    { seconds: 20, speedMps: 0 },
+    { seconds: 6, speedMps },
+  ];
+  expect(getStats(createFixes(Array(20).fill(cycle).flat())).movingSeconds).toBe(120);
+});
+
+test('a queue that creeps more slowly than drift still counts once it has gone far', () => {
+  const cycle = [
+    { seconds: 4, speedMps: 2 },
+    { seconds: 90, speedMps: 0 },
+  ];
+  expect(getDistanceError(createFixes(Array(100).fill(cycle).flat()), 800)).toBeLessThan(0.11);
+});
+
+test('circles ridden inside the drift radius count', () => {
+  const fixes = createFixes([{ seconds: 200, speedMps: 5, turnDegPerSecond: 40 }]);
+  expect(getDistanceError(fixes, 1000)).toBeLessThan(0.04);
+});
