@@ -1,12 +1,13 @@
 import type { Coordinate, Segments } from '@bendline/core/geo/coordinate';
-import { simplifySegments } from '@bendline/core/geo/simplify';
 import type { LineChunk } from './recorder-types';
 
 // A fix changes the growing chunk and at most one merged chunk, so it hands the map under 200 points.
 const CHUNK_POINT_COUNT = 90;
 /** With the growing chunk, the map holds under 5,000 points. */
 const MAX_FROZEN_POINT_COUNT = 4900;
-/** Below this, simplifying a chunk frees nothing. */
+/** The road just behind the rider is on screen, so it keeps every point. */
+const FULL_DETAIL_CHUNK_COUNT = 6;
+/** A smaller chunk cannot be thinned, and is removed instead. That takes a thousand segments. */
 const MIN_REDUCIBLE_POINT_COUNT = 6;
 
 interface FrozenChunk extends LineChunk {
@@ -15,12 +16,34 @@ interface FrozenChunk extends LineChunk {
   sourcePointCount: number;
 }
 
-/** The index of the first of the two adjacent chunks that have been simplified least; -1 if none can merge. */
+/** Proportional to the area that the line loses without `point`. */
+function computeTriangleArea(before: Coordinate, point: Coordinate, after: Coordinate): number {
+  return Math.abs(
+    (point.lng - before.lng) * (after.lat - before.lat) - (after.lng - before.lng) * (point.lat - before.lat),
+  );
+}
+
+/** Keeps both ends and the sharper of each two points. One pass: Douglas-Peucker here would drop a frame. */
+function halvePoints(points: readonly Coordinate[]): Coordinate[] {
+  const keptPoints = points.slice(0, 1);
+  for (let index = 1; ; index += 2) {
+    const before = keptPoints.at(-1);
+    const first = points[index];
+    const second = points[index + 1];
+    const after = points[index + 2];
+    if (!before || !first || !second || !after) return [...keptPoints, ...points.slice(-1)];
+    const isFirstSharper =
+      computeTriangleArea(before, first, after) > computeTriangleArea(before, second, after);
+    keptPoints.push(isFirstSharper ? first : second);
+  }
+}
+
+/** The index of the first of the two adjacent chunks that have been thinned least; -1 if none can merge. */
 function findMergeIndex(chunks: readonly FrozenChunk[]): number {
   let mergeIndex = -1;
   let lowestCount = Infinity;
-  chunks.forEach((chunk, index) => {
-    const following = chunks[index + 1];
+  chunks.slice(0, -FULL_DETAIL_CHUNK_COUNT).forEach((chunk, index, olderChunks) => {
+    const following = olderChunks[index + 1];
     if (following?.segmentIndex !== chunk.segmentIndex) return;
     const sourcePointCount = chunk.sourcePointCount + following.sourcePointCount;
     if (sourcePointCount >= lowestCount) return;
@@ -41,20 +64,25 @@ export function createLiveLine(segments: Segments) {
   let growingChunkId = createChunkId();
   let segmentIndex = 0;
   let pointIndex = 0;
+  let cached: { lastPoint?: Coordinate; tip: Coordinate | null; chunks: LineChunk[] } = {
+    tip: null,
+    chunks: [],
+  };
 
   function createChunkId(): string {
     createdChunkCount += 1;
     return `track-${createdChunkCount}`;
   }
 
-  function replaceChunks(index: number, count: number, maxPointCount: number) {
+  /** Replaces `count` chunks with one of half as many points. */
+  function thinChunks(index: number, count: number) {
     const replaced = frozenChunks.splice(index, count);
     const points = replaced.flatMap((chunk) => chunk.coordinates);
     frozenPointCount -= points.length;
     const [first] = replaced;
     if (!first || points.length < MIN_REDUCIBLE_POINT_COUNT) return;
 
-    const [coordinates = []] = simplifySegments([points], maxPointCount);
+    const coordinates = halvePoints(points);
     const sourcePointCount = replaced.reduce((sum, chunk) => sum + chunk.sourcePointCount, 0);
     frozenChunks.splice(index, 0, { ...first, coordinates, sourcePointCount });
     frozenPointCount += coordinates.length;
@@ -63,13 +91,12 @@ export function createLiveLine(segments: Segments) {
   function reduceFrozenChunks() {
     const mergeIndex = findMergeIndex(frozenChunks);
     if (mergeIndex >= 0) {
-      replaceChunks(mergeIndex, 2, CHUNK_POINT_COUNT);
+      thinChunks(mergeIndex, 2);
       return;
     }
-    // Every chunk is a segment of its own, so halve the largest.
+    // Every older chunk is a segment of its own, so halve the largest.
     const pointCounts = frozenChunks.map((chunk) => chunk.coordinates.length);
-    const largestCount = Math.max(...pointCounts);
-    replaceChunks(pointCounts.indexOf(largestCount), 1, Math.floor(largestCount / 2));
+    thinChunks(pointCounts.indexOf(Math.max(...pointCounts)), 1);
   }
 
   function freezeChunk(coordinates: readonly Coordinate[]) {
@@ -101,10 +128,14 @@ export function createLiveLine(segments: Segments) {
   return {
     /** `tip` extends the line to the rider, who is ahead of the last kept point. */
     getChunks(tip: Coordinate | null): LineChunk[] {
+      const lastPoint = segments.at(-1)?.at(-1);
+      if (lastPoint === cached.lastPoint && tip === cached.tip) return cached.chunks;
+
       const coordinates = collectGrowingPoints();
       if (tip) coordinates.push(tip);
       const growingChunks: LineChunk[] = coordinates.length > 1 ? [{ id: growingChunkId, coordinates }] : [];
-      return [...frozenChunks, ...growingChunks];
+      cached = { lastPoint, tip, chunks: [...frozenChunks, ...growingChunks] };
+      return cached.chunks;
     },
   };
 }

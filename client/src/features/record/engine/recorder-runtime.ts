@@ -1,4 +1,5 @@
 import { isValidFix } from '@bendline/core/track/fix-quality';
+import { sortBatch } from '@bendline/core/track/sort-batch';
 import type { Fix } from '@bendline/core/track/types';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
@@ -6,6 +7,8 @@ import { createGpsMonitor } from './gps-monitor';
 import { createLocationSource, type LocationMode } from './location-source';
 import type { RecorderDependencies, RecorderState } from './recorder-types';
 import { createRecordingRepository } from './recording-repository';
+
+const WRITE_RETRY_DELAY_MS = 5000;
 
 const NO_RIDE: Pick<RecorderState, 'ride' | 'stats' | 'liveLine'> = {
   ride: null,
@@ -23,11 +26,13 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
   const gpsMonitor = createGpsMonitor();
   const fixListeners = new Set<(fix: Fix) => void>();
   const previewRequests = new Set<symbol>();
+  let isLoaded = false;
+  let writeRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const store = createStore<RecorderState>(() => ({
     ...NO_RIDE,
     ...gpsMonitor.getState(system.getCurrentTimeMs()),
-    isLoaded: false,
+    isLoaded,
     hasWriteFailure: false,
     isForegroundOnly: false,
   }));
@@ -35,10 +40,7 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
   const locationSource = createLocationSource(dependencies, {
     onFixes: (fixes) => runReportedUpdate(() => addFixes(fixes)),
     onForegroundOnlyChange: (isForegroundOnly) => store.setState({ isForegroundOnly }),
-    onTick() {
-      store.setState(gpsMonitor.getState(system.getCurrentTimeMs()));
-      if (repository.hasWriteFailure() && !mutex.isLocked()) void runReportedUpdate();
-    },
+    onTick: () => store.setState(gpsMonitor.getState(system.getCurrentTimeMs())),
   });
 
   function getAccountId(): string | undefined {
@@ -52,7 +54,7 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
 
   function addFixes(fixes: readonly Fix[]) {
     const nowMs = system.getCurrentTimeMs();
-    const sortedFixes = fixes.filter(isValidFix).sort((a, b) => a.timeMs - b.timeMs);
+    const sortedFixes = sortBatch(fixes.filter(isValidFix));
     const recording = repository.findTracked();
     // The whole batch is recorded first, so that a listener that throws cannot lose a fix.
     for (const fix of sortedFixes) recording?.addFix(fix, nowMs);
@@ -67,12 +69,20 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
     if (getLocationMode() === 'off') gpsMonitor.resetSignal();
     store.setState({
       ...gpsMonitor.getState(system.getCurrentTimeMs()),
-      isLoaded: true,
+      isLoaded,
       hasWriteFailure: repository.hasWriteFailure(),
       ride: recording?.ride ?? null,
       stats: recording?.track.getStats() ?? NO_RIDE.stats,
       liveLine: recording?.getLiveLine(gpsMonitor.getAccuratePosition()) ?? NO_RIDE.liveLine,
     });
+  }
+
+  async function writeChanges() {
+    clearTimeout(writeRetryTimer);
+    await repository.writeChanges();
+    // Each fix retries too, but a paused or finished ride gets none.
+    if (repository.hasWriteFailure())
+      writeRetryTimer = setTimeout(() => void runReportedUpdate(), WRITE_RETRY_DELAY_MS);
   }
 
   async function runUpdate<Result>(update: () => Result | Promise<Result>): Promise<Result> {
@@ -81,7 +91,8 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
         await repository.loadRecordings();
         return await update();
       } finally {
-        await repository.writeChanges();
+        await writeChanges();
+        isLoaded = true;
         publishState();
       }
     });
@@ -110,6 +121,9 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
     fixListeners.add(listener);
     return () => void fixListeners.delete(listener);
   }
+
+  // Not queued behind other updates, so that no screen shows the previous account's ride.
+  sessionState.subscribe(publishState);
 
   return {
     store,

@@ -16,6 +16,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const runtime = createRecorderRuntime(dependencies);
   const { repository, gpsMonitor, getAccountId, runUpdate } = runtime;
   const photos = createRecordingPhotos(dependencies);
+  // A 401 can sign the rider out while the camera is open.
+  let cameraAccountId: string | undefined;
   startRecorderLifecycle(dependencies, runtime, (recording) => photos.recoverCameraPhoto(recording));
 
   /** Resolves to undefined if the account has no unsaved ride. */
@@ -45,6 +47,12 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return updateRecording((recording) => recording.applyEvent(event, system.getCurrentTimeMs()));
   }
 
+  async function preparePhoto(): Promise<boolean> {
+    cameraAccountId = getAccountId();
+    const position = gpsMonitor.getAccuratePosition();
+    return (await updateRecording((recording) => photos.preparePhoto(recording, position))) ?? false;
+  }
+
   async function discardRecording(recording: Recording) {
     await repository.removeRecording(recording);
     await photos.deletePhotoFiles(recording);
@@ -67,11 +75,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     setBike: (bikeId) => updateRecording((recording) => recording.updateRide({ bikeId })),
     saveDraft: (draft) => updateRecording((recording) => recording.updateRide({ draft })),
 
-    preparePhoto: async () =>
-      (await updateRecording((recording) =>
-        photos.preparePhoto(recording, gpsMonitor.getAccuratePosition()),
-      )) ?? false,
-    addCameraPhoto: (image) => updateRecording((recording) => photos.addCameraPhoto(recording, image)),
+    preparePhoto,
+    addCameraPhoto: (image) =>
+      updateRecording((recording) => photos.addCameraPhoto(recording, image), cameraAccountId),
     addLibraryPhotos: (images) => updateRecording((recording) => photos.addLibraryPhotos(recording, images)),
     removePhoto: (photoId) => updateRecording((recording) => photos.removePhoto(recording, photoId)),
 
