@@ -16,7 +16,9 @@ export type Runtime = ReturnType<typeof createRuntime>;
 /** Builds the objects that live outside React. It also runs on a headless start, where no screen mounts. */
 export function createRuntime(services: Services) {
   const queryClient = createQueryClient(services);
-  const database = createLocalDatabase(() => openDatabaseAsync('bendline.db'), MIGRATIONS);
+  // By default expo-sqlite shares the connection, also with its inspector, outside the database's lock.
+  const openConnection = () => openDatabaseAsync('bendline.db', { useNewConnection: true });
+  const database = createLocalDatabase(openConnection, MIGRATIONS);
 
   let eraseQueryCache: (() => Promise<void>) | undefined;
   const sessionStore = createSessionStore(services.secrets, async (userId) => {
