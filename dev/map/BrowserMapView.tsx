@@ -1,76 +1,73 @@
 import type { MapViewProps } from '@bendline/client/src/services/map';
-import type { Coordinate } from '@bendline/core/geo/coordinate';
-import { fitBounds, projectCoordinate } from '@bendline/core/geo/mercator';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { BaseMap } from './BaseMap';
+import { createCameraController } from './camera-controller';
+import { watchGestures } from './gestures';
+import { registerMapLines } from './guide-lines';
+import { MapLines } from './MapLines';
+import { MapMarkerView } from './MapMarkerView';
+import { computeMarkerLayout } from './marker-layout';
+import { MAP_PALETTES } from './palette';
+import { useViewport } from './use-viewport';
+import { applyGesture } from './view';
 
-const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+export function BrowserMapView({
+  camera,
+  padding,
+  lines,
+  markers,
+  scheme,
+  isInteractive,
+  onUserPan,
+}: MapViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const viewport = useViewport(containerRef, padding);
+  const [controller] = useState(createCameraController);
+  const { view, isFollowing } = useStore(controller.store);
+  const reportUserPan = useEffectEvent(() => onUserPan?.());
 
-export function BrowserMapView({ camera, padding = NO_PADDING, lines, markers, scheme }: MapViewProps) {
-  const [size, setSize] = useState({ width: 0, height: 0 });
-  const viewport = {
-    width: size.width - padding.left - padding.right,
-    height: size.height - padding.top - padding.bottom,
-  };
-  const { center, worldPx } =
-    camera.kind === 'follow'
-      ? { center: camera.center, worldPx: 256 * 2 ** camera.zoom }
-      : fitBounds(camera.kind === 'fit' ? camera.bounds : [-180, -80, 180, 80], viewport, 256 * 2 ** 17);
-  const origin = projectCoordinate(center, center.lng);
+  useLayoutEffect(() => {
+    if (viewport) controller.setCamera(camera, viewport);
+    return controller.cancelAnimation;
+  }, [controller, camera, viewport]);
 
-  function projectToScreen(coordinate: Coordinate) {
-    const { x, y } = projectCoordinate(coordinate, center.lng);
-    return {
-      left: padding.left + viewport.width / 2 + (x - origin.x) * worldPx,
-      top: padding.top + viewport.height / 2 + (y - origin.y) * worldPx,
-    };
-  }
+  useEffect(() => {
+    if (!isInteractive || !containerRef.current) return;
+    return watchGestures(containerRef.current, (fromPixel, toPixel, zoomDelta) => {
+      controller.applyUserChange((currentView) => applyGesture(currentView, fromPixel, toPixel, zoomDelta));
+      reportUserPan();
+    });
+  }, [controller, isInteractive]);
+
+  useEffect(() => registerMapLines(lines), [lines]);
 
   return (
-    <View
-      testID="map"
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
-      style={[
-        StyleSheet.absoluteFill,
-        { overflow: 'hidden', backgroundColor: scheme === 'dark' ? '#162033' : '#eef2ea' },
-      ]}
+    <div
+      ref={containerRef}
+      data-testid="map"
+      style={{
+        position: 'absolute',
+        inset: 0,
+        contain: 'strict',
+        userSelect: 'none',
+        background: MAP_PALETTES[scheme].land,
+        ...(isInteractive && { cursor: 'grab', touchAction: 'none' }),
+      }}
     >
-      <svg width="100%" height="100%" aria-hidden>
-        {lines.map((line) => (
-          <polyline
-            key={line.id}
-            data-line-id={line.id}
-            data-point-count={line.coordinates.length}
-            points={line.coordinates
-              .map(projectToScreen)
-              .map(({ left, top }) => `${left},${top}`)
-              .join(' ')}
-            fill="none"
-            stroke={line.color}
-            strokeWidth={line.width}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
-      </svg>
-      {markers.map((marker) => (
-        <div
-          key={marker.id}
-          role={marker.onPress ? 'button' : 'img'}
-          aria-label={marker.accessibilityLabel}
-          data-lat={marker.coordinate.lat}
-          data-lng={marker.coordinate.lng}
-          onClick={marker.onPress}
-          style={{
-            position: 'absolute',
-            ...projectToScreen(marker.coordinate),
-            zIndex: marker.zIndex,
-            transform: `translate(-50%, -50%) rotate(${marker.rotationDeg ?? 0}deg)`,
-          }}
-        >
-          {marker.content}
-        </div>
-      ))}
-    </View>
+      {view && viewport && (
+        <>
+          <BaseMap view={view} viewport={viewport} scheme={scheme} />
+          <MapLines view={view} lines={lines} />
+          {markers.map((marker) => (
+            <MapMarkerView
+              key={marker.id}
+              marker={marker}
+              {...computeMarkerLayout(marker, view, isFollowing ? camera : undefined)}
+            />
+          ))}
+        </>
+      )}
+    </div>
   );
 }

@@ -25,7 +25,8 @@ export function createCorridor({ from, to }: TownLink, noise: NoiseFunction2D, r
     computeTaper: (alongM: number, rampM: number) =>
       clampValue(Math.min(alongM, lengthM - alongM) / rampM, 0, 1),
     locatePoint(alongM: number, lateralM: number): Point {
-      const curveM = Math.sin((Math.PI * alongM) / lengthM) * lengthM * 0.13 * sampleNoise(alongM, 6500);
+      const swingM = lengthM * 0.15 * sampleNoise(alongM, 6500) + 330 * sampleNoise(alongM, 2300);
+      const curveM = Math.sin((Math.PI * alongM) / lengthM) * swingM;
       return offsetPoint(from.point, { x: alongM, y: curveM + lateralM }, angle);
     },
   };
@@ -35,7 +36,7 @@ function createBends(corridor: Corridor, startM: number, endM: number, amplitude
   const points = [];
   for (let alongM = startM; alongM < endM - 120; alongM += corridor.random.nextFloat(130, 260)) {
     const wave = corridor.sampleNoise(alongM, 1500) + 0.55 * corridor.sampleNoise(alongM, 430);
-    points.push(corridor.locatePoint(alongM, wave * amplitudeM * corridor.computeTaper(alongM, 1100)));
+    points.push(corridor.locatePoint(alongM, wave * amplitudeM * corridor.computeTaper(alongM, 500)));
   }
   return points;
 }
@@ -46,10 +47,11 @@ function createHairpins({ random, locatePoint }: Corridor, startM: number, endM:
   const locateSkewedPoint = (alongM: number, lateralM: number) =>
     locatePoint(alongM + lateralM * skew, lateralM);
   let side = random.pickItem([-1, 1]);
-  for (let alongM = startM + 100; alongM < endM - 150; alongM += random.nextFloat(95, 170)) {
+  for (let alongM = startM + 100; alongM < endM - 150; alongM += random.nextFloat(110, 190)) {
     const apexM = side * random.nextFloat(130, 380);
     const entryM = apexM - side * HAIRPIN_WIDTH_M;
     points.push(
+      locateSkewedPoint(alongM - random.nextFloat(0, 45), apexM * 0.25),
       locateSkewedPoint(alongM, entryM),
       locateSkewedPoint(alongM, apexM),
       locateSkewedPoint(alongM + HAIRPIN_WIDTH_M, apexM),
@@ -86,7 +88,8 @@ export function createRiver({ lengthM, locatePoint, sampleNoise, computeTaper }:
   const points = Array.from({ length: stepCount + 1 }, (_, step) => {
     const alongM = (lengthM * step) / stepCount;
     const taper = computeTaper(alongM, 1200);
-    const { x, y } = locatePoint(alongM, taper * (RIVER_OFFSET_M + 70 * sampleNoise(alongM, 520)));
+    const meanderM = 75 * computeTaper(alongM, 150) * sampleNoise(alongM, 420);
+    const { x, y } = locatePoint(alongM, taper * RIVER_OFFSET_M + meanderM);
     // All rivers of a town meet at one point, south-east of its centre.
     return { x: x + (1 - taper) * 190, y: y + (1 - taper) * 150 };
   });

@@ -11,7 +11,6 @@ const LAKE_CLEARANCE_M = 250;
 
 export interface Road extends TownLink, Shape {
   passName?: string;
-  lakeName?: string;
 }
 
 interface Lake extends Shape {
@@ -60,7 +59,6 @@ function generateRegion(): Region {
   for (const { corridor, road } of valleys.filter(() => random.nextBoolean(LAKE_PROBABILITY))) {
     const lake = { ...createLake(corridor), name: getCyclicItem(lakeNames, lakes.length) };
     if (roads.some((other) => other !== road && isNearShore(other, lake))) continue;
-    road.lakeName = lake.name;
     lakes.push(lake);
   }
 

@@ -96,19 +96,22 @@ function sampleRidges(x: number, y: number, minWavelengthM: number) {
 /** Defined for the whole world. Detail finer than `spacingM`, the distance between samples, is omitted. */
 export function sampleTerrain(x: number, y: number, spacingM: number): TerrainSample {
   const minWavelengthM = Math.max(70, spacingM * 3);
-  const outsideFraction = clampValue((Math.sqrt(x * x + y * y) - REGION_RADIUS_M - 3000) / 15_000, 0, 1);
-  const lowlandFraction = outsideFraction * clampValue(0.5 + noise(x / 300_000, y / 300_000), 0, 0.8);
+  const outsideM = Math.sqrt(x * x + y * y) - REGION_RADIUS_M;
+  const outsideFraction = clampValue(outsideM / 12_000, 0, 1);
+  const landformLevel = outsideM > 0 ? sampleFractal(x, y, 120_000, 8000, 0.7) : 0;
+  const lowlandBias = Math.min(0.6, 0.25 + outsideM / 400_000);
+  const lowlandFraction = outsideFraction * clampValue(lowlandBias + 0.35 * landformLevel, 0, 0.8);
   const reliefM =
-    (1 - sampleValleyDepth(x, y)) * (900 + 800 * sampleRidges(x, y, Math.max(500, spacingM * 5)));
+    (1 - sampleValleyDepth(x, y)) * (900 + 800 * sampleRidges(x, y, Math.max(350, spacingM * 3)));
   const hillsM = 32 * sampleFractal(x, y, 1500, Math.max(150, minWavelengthM), 0.4);
   const heightM = reliefM * (1 - lowlandFraction) + hillsM;
   // Woods cover the slopes between the valley meadows and the tree line.
   const slopeBias = Math.min(heightM / 260 - 0.42, 0.42 - 0.75 * lowlandFraction, (860 - heightM) / 260);
-  const basinLevel = outsideFraction === 0 ? 0 : sampleFractal(x, y, 14_000, minWavelengthM, 0.45);
+  const basinLevel = outsideM > 0 ? sampleFractal(x, y, 14_000, minWavelengthM, 0.45) : 0;
 
   return {
     elevationM: VALLEY_FLOOR_M + heightM,
-    woodLevel: slopeBias + 0.55 * sampleFractal(x, y, 2600, minWavelengthM, 0.62),
+    woodLevel: slopeBias + 0.5 * sampleFractal(x, y, 9000, Math.max(70, spacingM * 2), 0.76),
     lakeLevel: outsideFraction * basinLevel - 0.3 - reliefM / 1400,
   };
 }

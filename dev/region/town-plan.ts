@@ -3,10 +3,10 @@ import {
   createBoxAround,
   createShape,
   hasOverlap,
-  interpolatePoint,
   measureDistance,
   offsetPoint,
   smoothLine,
+  type Box,
   type Point,
   type Shape,
 } from './plane';
@@ -17,6 +17,8 @@ import type { Town } from './towns';
 const BLOCK_SIZE_M = 115;
 const LOT_FRACTIONS = [0.2, 0.4, 0.6, 0.8];
 const ROAD_CLEARANCE_M = 30;
+// An irregular outline extends at most this far beyond the nominal radius.
+const MAX_RADIUS_FACTOR = 1.6;
 
 interface TownPlan {
   outline: Shape;
@@ -94,7 +96,7 @@ function createBuildings(town: Town, grid: StreetGrid, random: Random): Shape[] 
   const obstacles = [...roads, ...rivers]
     .filter(({ box }) => hasOverlap(box, createBoxAround(town.point, town.radiusM)))
     .flatMap(({ points }) =>
-      points.filter((point) => measureDistance(point, town.point) < town.radiusM * 1.4),
+      points.filter((point) => measureDistance(point, town.point) < town.radiusM * MAX_RADIUS_FACTOR),
     );
   const lots = grid.indices.flatMap((index) => LOT_FRACTIONS.map((fraction) => index + fraction));
   const isBesideStreet = (lot: number) => Math.abs(lot - Math.round(lot)) < 0.3;
@@ -126,8 +128,15 @@ function createTownPlan(town: Town): TownPlan {
 
 const townPlans = new Map<Town, TownPlan>();
 
-export function getTownPlan(town: Town): TownPlan {
+function getTownPlan(town: Town): TownPlan {
   const plan = townPlans.get(town) ?? createTownPlan(town);
   townPlans.set(town, plan);
   return plan;
+}
+
+/** The plans of the towns that may reach into `box`. */
+export function listTownPlans(box: Box): TownPlan[] {
+  return getRegion()
+    .towns.filter((town) => hasOverlap(box, createBoxAround(town.point, town.radiusM * MAX_RADIUS_FACTOR)))
+    .map(getTownPlan);
 }
