@@ -1,1 +1,4 @@
-module.exports = require('../client/tailwind.config.js');
+const { join } = require('node:path');
+const clientConfig = require('../client/tailwind.config.js');
+
+module.exports = { ...clientConfig, content: [...clientConfig.content, join(__dirname, 'panel/*.tsx')] };

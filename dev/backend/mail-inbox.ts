@@ -7,6 +7,8 @@ export interface InboxMessage {
   to: string;
   subject: string;
   text: string;
+  /** The sign-in code in `text`. */
+  code: string | undefined;
   receivedAt: string;
 }
 
@@ -19,7 +21,10 @@ export interface MailInbox {
 }
 
 /** Starts a loopback SMTP server that keeps every message in memory. */
-export async function startMailInbox(port = 0): Promise<MailInbox> {
+export async function startMailInbox(
+  port = 0,
+  onMessage?: (message: InboxMessage) => void,
+): Promise<MailInbox> {
   const messages: InboxMessage[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -28,7 +33,10 @@ export async function startMailInbox(port = 0): Promise<MailInbox> {
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         const to = envelope.rcptTo.map((recipient) => recipient.address).join(', ');
-        messages.unshift({ to, subject, text, receivedAt: new Date().toISOString() });
+        const code = /\b\d{6}\b/.exec(text)?.[0];
+        const message = { to, subject, text, code, receivedAt: new Date().toISOString() };
+        messages.unshift(message);
+        onMessage?.(message);
         callback();
       }, callback);
     },
@@ -41,7 +49,7 @@ export async function startMailInbox(port = 0): Promise<MailInbox> {
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     messages,
-    findLatestCode: (email) => messages.find((message) => message.to === email)?.text.match(/\b\d{6}\b/)?.[0],
+    findLatestCode: (email) => messages.find((message) => message.to === email)?.code,
     stopInbox: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

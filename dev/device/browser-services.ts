@@ -2,7 +2,7 @@ import { expoImagePickerService } from '@bendline/client/src/services/adapters/i
 import type { Services } from '@bendline/client/src/services/services';
 import { BrowserMapView } from '../map/BrowserMapView';
 import { browserFileService } from './browser-files';
-import { getDeviceTimeMs, useDeviceState } from './device-state';
+import { changeSystemSettings, getDeviceTimeMs, useDeviceState } from './device-state';
 import { localPushService } from './local-push';
 import { OFFLINE_COOKIE } from './offline-cookie';
 import { simulatedLocationService } from './simulated-location';
@@ -47,8 +47,12 @@ export const browserServices: Services = {
     deleteSecret: async (key) => localStorage.removeItem(key),
   },
   share: {
-    shareText: (message) => navigator.clipboard.writeText(message),
+    async shareText(message) {
+      useDeviceState.setState({ sharedText: message });
+      await navigator.clipboard.writeText(message);
+    },
     async shareTextFile({ name, mimeType, text }) {
+      useDeviceState.setState({ sharedText: name });
       const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
@@ -59,15 +63,13 @@ export const browserServices: Services = {
     watchForeground: (listener) => watchDeviceFlag('isScreenLocked', (isLocked) => listener(!isLocked)),
     // Stands for a rider who allows everything in the system settings.
     async openSettings() {
-      useDeviceState.setState({ isScreenLocked: true });
-      useDeviceState.setState({
+      changeSystemSettings({
         foregroundPermission: 'granted',
         backgroundPermission: 'granted',
         isLocationPrecise: true,
         isLocationEnabled: true,
         isCameraDenied: false,
         isLibraryDenied: false,
-        isScreenLocked: false,
       });
     },
   },

@@ -1,7 +1,7 @@
-import type { Fix } from '@bendline/core/track/types';
 import { getDeviceTimeMs, useDeviceState, type DeviceState } from './device-state';
 import { sendPushMessage } from './local-push';
-import { deliverFix } from './simulated-location';
+import { deliverFixBatch } from './simulated-location';
+import type { UntimedFix } from './simulation';
 
 const deviceControls = {
   getState: () => useDeviceState.getState(),
@@ -9,12 +9,12 @@ const deviceControls = {
   sendPushMessage,
 
   /** Delivers one fix per simulated second, without waiting in real time. */
-  async deliverFixes(fixes: Omit<Fix, 'timeMs'>[]) {
+  async deliverFixes(fixes: UntimedFix[]) {
     let timeMs = getDeviceTimeMs();
     for (const fix of fixes) {
       timeMs += 1000;
       useDeviceState.setState({ clockOffsetMs: timeMs - Date.now() });
-      await deliverFix({ ...fix, timeMs });
+      await deliverFixBatch([{ ...fix, timeMs }]);
     }
   },
 };

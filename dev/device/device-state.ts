@@ -14,6 +14,12 @@ export interface DeviceState {
   isOffline: boolean;
   /** True while the "Ride in progress" notification would show. */
   isBackgroundTaskRunning: boolean;
+  /** True while the app requests location for a ride, with or without the background task. */
+  isRecording: boolean;
+  /** True after the panel has killed the app. */
+  isAppClosed: boolean;
+  /** What the app last passed to the share sheet. */
+  sharedText: string | null;
   /** How far simulated riding has moved the device clock ahead of real time. */
   clockOffsetMs: number;
 }
@@ -28,6 +34,9 @@ const INITIAL_STATE: DeviceState = {
   isScreenLocked: false,
   isOffline: false,
   isBackgroundTaskRunning: false,
+  isRecording: false,
+  isAppClosed: false,
+  sharedText: null,
   clockOffsetMs: 0,
 };
 
@@ -36,4 +45,11 @@ export const useDeviceState = create(persist(() => INITIAL_STATE, { name: 'previ
 
 export function getDeviceTimeMs(): number {
   return Date.now() + useDeviceState.getState().clockOffsetMs;
+}
+
+/** The app leaves the foreground while the system settings are open, and rechecks them on its return. */
+export function changeSystemSettings(changes: Partial<DeviceState>) {
+  const { isScreenLocked } = useDeviceState.getState();
+  useDeviceState.setState({ isScreenLocked: true });
+  useDeviceState.setState({ ...changes, isScreenLocked });
 }

@@ -4,18 +4,21 @@ import { useDeviceState } from './device-state';
 
 const positionWatchers = new Set<(fix: Fix) => void>();
 let backgroundHandler: ((fixes: Fix[]) => Promise<void>) | undefined;
+// The recorder stops background updates just before it watches the position for the idle map.
+// A watch without that call is therefore a foreground-only recording.
+let wasBackgroundJustStopped = false;
 
 function grantIfUndetermined(permission: 'foregroundPermission' | 'backgroundPermission') {
   if (useDeviceState.getState()[permission] === 'undetermined')
     useDeviceState.setState({ [permission]: 'granted' });
 }
 
-/** Delivers a fix to the receivers that a phone in the current state would deliver it to. */
-export async function deliverFix(fix: Fix) {
+/** Delivers `fixes` to the receivers that a phone in the current state would deliver them to. */
+export async function deliverFixBatch(fixes: Fix[]) {
   const device = useDeviceState.getState();
   if (device.foregroundPermission !== 'granted' || !device.isLocationEnabled) return;
-  if (!device.isScreenLocked) for (const watcher of positionWatchers) watcher(fix);
-  if (device.isBackgroundTaskRunning) await backgroundHandler?.([fix]);
+  if (!device.isScreenLocked) for (const watcher of positionWatchers) for (const fix of fixes) watcher(fix);
+  if (device.isBackgroundTaskRunning) await backgroundHandler?.(fixes);
 }
 
 export const simulatedLocationService: LocationService = {
@@ -31,6 +34,7 @@ export const simulatedLocationService: LocationService = {
   requestForegroundPermission: async () => grantIfUndetermined('foregroundPermission'),
   requestBackgroundPermission: async () => grantIfUndetermined('backgroundPermission'),
   async watchPosition(onFix) {
+    useDeviceState.setState({ isRecording: !wasBackgroundJustStopped });
     positionWatchers.add(onFix);
     return () => positionWatchers.delete(onFix);
   },
@@ -38,9 +42,11 @@ export const simulatedLocationService: LocationService = {
     backgroundHandler = handler;
   },
   async startBackgroundUpdates() {
-    useDeviceState.setState({ isBackgroundTaskRunning: true });
+    useDeviceState.setState({ isBackgroundTaskRunning: true, isRecording: true });
   },
   async stopBackgroundUpdates() {
-    useDeviceState.setState({ isBackgroundTaskRunning: false });
+    useDeviceState.setState({ isBackgroundTaskRunning: false, isRecording: false });
+    wasBackgroundJustStopped = true;
+    setTimeout(() => (wasBackgroundJustStopped = false));
   },
 };

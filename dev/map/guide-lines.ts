@@ -11,8 +11,7 @@ export function registerMapLines(lines: readonly MapLine[]): () => void {
 
 /** The route that the rider is following: the lines whose id starts with "guide", joined in order. */
 export function getGuideLine(): Coordinate[] {
-  return [...mountedLineLists]
-    .flat()
-    .filter((line) => line.id.startsWith('guide'))
-    .flatMap((line) => line.coordinates);
+  const guideLines = [...mountedLineLists].flat().filter((line) => line.id.startsWith('guide'));
+  // A line and its casing share one array of coordinates.
+  return [...new Set(guideLines.map((line) => line.coordinates))].flat();
 }

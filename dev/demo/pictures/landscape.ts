@@ -140,7 +140,24 @@ function drawMeadowScene(scene: Scene): string[] {
   ];
 }
 
-const SCENE_PAINTERS = [drawRoadScene, drawLakeScene, drawPassScene, drawForestScene, drawMeadowScene];
+const SCENE_PAINTERS = {
+  road: drawRoadScene,
+  lake: drawLakeScene,
+  pass: drawPassScene,
+  forest: drawForestScene,
+  meadow: drawMeadowScene,
+};
+
+export type Subject = keyof typeof SCENE_PAINTERS;
+
+/** The first picture index from `minIndex` that shows `subject` in `lighting`. */
+export function findPictureIndex(subject: Subject, lighting: LightingName, minIndex: number): number {
+  // The subject and lighting counts are coprime, so every combination occurs.
+  const isMatch =
+    getCyclicItem(Object.keys(SCENE_PAINTERS), minIndex) === subject &&
+    getCyclicItem(LIGHTING_ORDER, minIndex) === lighting;
+  return isMatch ? minIndex : findPictureIndex(subject, lighting, minIndex + 1);
+}
 
 export function createScene(pictureIndex: number): Scene {
   const random = createRandom(pictureIndex);
@@ -151,7 +168,7 @@ export function createScene(pictureIndex: number): Scene {
 /** Consecutive indices differ in subject (road, lake, pass, forest, meadow) and in time of day. */
 export function drawLandscape(pictureIndex: number): string {
   const scene = createScene(pictureIndex);
-  const elements = getCyclicItem(SCENE_PAINTERS, pictureIndex)(scene);
+  const elements = getCyclicItem(Object.values(SCENE_PAINTERS), pictureIndex)(scene);
   const transform = scene.random.nextBoolean() ? `matrix(-1 0 0 1 ${PICTURE_WIDTH} 0)` : 'scale(1)';
   return createSvgDocument([`<g transform="${transform}">`, ...elements, '</g>']);
 }
