@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
@@ -6,7 +6,12 @@ import { fileURLToPath } from 'node:url';
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const OFFLINE_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-export function spawnExpo(args: string[], options: SpawnOptions = {}) {
+export interface ExpoOptions {
+  cwd?: string;
+  env?: Record<string, string>;
+}
+
+export function spawnExpo(args: string[], options: ExpoOptions = {}) {
   const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
   return spawn(process.execPath, [cliPath, ...args], {
     cwd: PREVIEW_DIRECTORY,

@@ -2,15 +2,13 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { spawnExpo } from './expo-cli';
+import { spawnExpo, type ExpoOptions } from './expo-cli';
 
 const CLIENT_DIRECTORY = fileURLToPath(new URL('../../client', import.meta.url));
 const POLL_INTERVAL_MS = 200;
 
-interface MetroCommand {
+interface MetroCommand extends ExpoOptions {
   args: string[];
-  cwd?: string;
-  env?: Record<string, string>;
 }
 
 /** `--localhost` makes Metro bind 127.0.0.1; by default it binds every interface. */
