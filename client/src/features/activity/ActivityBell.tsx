@@ -27,7 +27,7 @@ export function ActivityBell() {
         onPress={() => router.navigate('/activity')}
       />
       {hasUnread && (
-        <View className="pointer-events-none absolute right-2 top-2 h-3.5 w-3.5 rounded-full border-2 border-card bg-accentText" />
+        <View className="pointer-events-none absolute right-2 top-2 h-3.5 w-3.5 rounded-full border-2 border-card bg-accentBorder" />
       )}
     </View>
   );

@@ -6,7 +6,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
-import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRelativeTime } from '../feed/use-relative-time';
@@ -28,7 +27,7 @@ export function ActivityRow({ activity }: { activity: Activity }) {
   const relativeTime = useRelativeTime(createdAt);
 
   return (
-    <Touchable onPress={() => openActivity(activity)} className="flex-row items-start gap-4 px-4 py-3">
+    <Touchable onPress={() => openActivity(activity)} className="flex-row items-start gap-3 px-4 py-3">
       <View>
         <Avatar rider={actor} size={48} />
         <View className="absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-page bg-accent">
@@ -50,7 +49,9 @@ export function ActivityRow({ activity }: { activity: Activity }) {
           {relativeTime}
         </Text>
       </View>
-      {isUnread && <Pill label="New" color="accentText" />}
+      {isUnread && (
+        <View role="img" aria-label="Unread" className="mt-2 h-2.5 w-2.5 rounded-full bg-accentBorder" />
+      )}
     </Touchable>
   );
 }

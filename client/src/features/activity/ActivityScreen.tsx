@@ -16,7 +16,7 @@ import { ActivityRow } from './ActivityRow';
 
 const LIST_PADDING = 8;
 
-/** Marks activity up to `newestActivity` as read. The loaded rows keep their "New" label until the next fetch. */
+/** Marks activity up to `newestActivity` as read. The loaded rows keep their unread mark until the next fetch. */
 function useMarkRead(newestActivity: Activity | undefined) {
   const { api, queryClient } = useRuntime();
   const { mutate: markRead } = useMutation({

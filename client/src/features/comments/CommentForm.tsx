@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useRuntime } from '../../app-shell/runtime-context';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
@@ -14,10 +14,10 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen';
 import { addCachedComment } from './comment-cache';
 
+const MIN_INPUT_HEIGHT = 44;
 const MAX_LINE_COUNT = 3;
 
 const commentFormSchema = commentInputSchema.pick({ text: true });
-const styles = StyleSheet.create({ input: { minHeight: 44 } });
 
 interface CommentFormProps {
   postId: string;
@@ -54,7 +54,7 @@ export function CommentForm({ postId, onSent }: CommentFormProps) {
         characterLimit={LIMITS.commentLength}
         multiline
         numberOfLines={isEmpty ? 1 : MAX_LINE_COUNT}
-        style={styles.input}
+        style={{ minHeight: MIN_INPUT_HEIGHT }}
         trailing={
           <View className="self-end">
             <IconButton

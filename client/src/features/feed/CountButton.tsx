@@ -12,15 +12,19 @@ interface CountButtonProps extends Action {
 }
 
 export function CountButton({ icon, label, count, isActive = false, onPress }: CountButtonProps) {
-  const color = isActive ? 'accentText' : 'muted';
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
       className="min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 px-2"
     >
-      <Icon icon={icon} size={22} color={color} isFilled={isActive} />
-      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.4} className="min-w-2">
+      <Icon icon={icon} size={22} color={isActive ? 'accentBorder' : 'muted'} isFilled={isActive} />
+      <Text
+        variant="smallStrong"
+        color={isActive ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1.4}
+        className="min-w-2"
+      >
         {formatInteger(count)}
       </Text>
     </Touchable>

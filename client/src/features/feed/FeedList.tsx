@@ -86,6 +86,7 @@ export function FeedList({ scope, isSelected }: { scope: FeedScope; isSelected: 
         getItemType={(post) => (post.photoUrl === null ? 'route' : 'photo')}
         renderItem={renderPost}
         onRefresh={refreshList}
+        scrollEnabled={!query.isPending}
         // iOS ignores a tap on the status bar if more than one scroll view has scrollsToTop.
         scrollsToTop={isSelected}
         contentContainerStyle={styles.content}

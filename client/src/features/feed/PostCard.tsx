@@ -34,7 +34,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostCardData })
         )}
       </Touchable>
       <View className="flex-row flex-wrap items-center px-2">
-        <Touchable onPress={openPost} className="grow py-3 pl-2">
+        <Touchable onPress={openPost} className="grow py-3 pl-2 pr-1">
           <PostStats stats={post} />
         </Touchable>
         <View className="flex-row">
@@ -64,7 +64,7 @@ export function PostCardSkeleton() {
       </View>
       <Skeleton className="h-60 rounded-panel" />
       <Skeleton className="mx-1 h-4 w-3/4 rounded-small" />
-      <View className="flex-row gap-5 px-1">
+      <View className="flex-row gap-4 px-1">
         <Skeleton className="h-11 w-20 rounded-small" />
         <Skeleton className="h-11 w-20 rounded-small" />
       </View>

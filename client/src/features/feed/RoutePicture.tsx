@@ -15,7 +15,7 @@ export function RoutePicture({
     <View className="flex-1">
       <ContourBackground seed={distanceM} />
       {thumbnailRoute.length > 0 ? (
-        <RouteThumbnail route={thumbnailRoute} strokeWidth={3} className="flex-1 px-6 pb-4 pt-10" />
+        <RouteThumbnail route={thumbnailRoute} strokeWidth={2.25} className="flex-1 px-6 pb-4 pt-10" />
       ) : (
         <View className="flex-1 items-center justify-center gap-3">
           <View className="rounded-full border-2 border-dashed border-accentText p-3">
