@@ -39,7 +39,11 @@ export function PostContent({ post }: { post: Post }) {
       {post.photos.length > 0 && <PhotoGrid photos={post.photos} onPhotoPress={setGalleryIndex} />}
       <View className="-mx-4 flex-row items-center justify-between border-y border-border py-1 pl-2">
         <LikeButton post={post} />
-        {post.likeCount > 0 && (
+        {post.likeCount === 0 ? (
+          <Text variant="small" color="muted" className="shrink px-4">
+            No likes yet
+          </Text>
+        ) : (
           <Button
             label="See who liked this"
             variant="plain"
