@@ -39,8 +39,11 @@ export const erraticRideArbitrary = fc
     faults: fc.array(fc.tuple(faultNameArbitrary, fc.nat()), { maxLength: 6 }),
   })
   .map(({ legs, seed, faults }) =>
-    faults.reduce(
-      (fixes, [name, position]) => RECOVERABLE_FAULTS[name](fixes, position % fixes.length),
-      addNoise(createFixes(legs), { seed }),
-    ),
+    // Repeats come last, so that each is an exact copy of what was delivered before it.
+    faults
+      .toSorted(([a], [b]) => Number(a === 'repeatedBatch') - Number(b === 'repeatedBatch'))
+      .reduce(
+        (fixes, [name, position]) => RECOVERABLE_FAULTS[name](fixes, position % fixes.length),
+        addNoise(createFixes(legs), { seed }),
+      ),
   );

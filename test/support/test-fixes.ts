@@ -15,7 +15,7 @@ export interface Leg {
   turnDegPerSecond?: number;
 }
 
-export interface FixOptions {
+interface FixOptions {
   origin?: Coordinate;
   bearingDeg?: number;
   startTimeMs?: number;

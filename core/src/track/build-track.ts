@@ -12,7 +12,7 @@ export interface Track {
   stats: TrackStats;
 }
 
-export interface TrackBuilder {
+interface TrackBuilder {
   /** The kept points. The arrays grow in place, and a point is never changed or removed. */
   segments: Segments<TrackPoint>;
   /** Start or Resume. Fixes stamped before `startedAtMs` are dropped. */

@@ -8,19 +8,23 @@ const createPoints = (count: number, lat = 46) =>
 
 const getPoints = (chunks: LineChunk[]) => chunks.flatMap((chunk) => chunk.coordinates);
 
-test('a new point changes at most 200 points of the line, also once old chunks are merged', () => {
-  const segment: Coordinate[] = [];
-  const line = createLiveLine([segment]);
-  let previousChunks: LineChunk[] = [];
-  const changedCounts = createPoints(8000).map((point) => {
-    segment.push(point);
-    const chunks = line.getChunks(point);
-    const changedChunks = chunks.filter((chunk) => !previousChunks.includes(chunk));
-    previousChunks = chunks;
-    return getPoints(changedChunks).length;
-  });
-  expect(Math.max(...changedCounts)).toBeLessThanOrEqual(200);
-});
+test.each([Infinity, 130, 45])(
+  'a new point changes at most 200 points, with a pause every %d',
+  (pauseInterval) => {
+    const segments: Coordinate[][] = [];
+    const line = createLiveLine(segments);
+    let previousChunks: LineChunk[] = [];
+    const changedCounts = createPoints(15_000).map((point, index) => {
+      if (index % pauseInterval === 0) segments.push([]);
+      segments.at(-1).push(point);
+      const chunks = line.getChunks(point);
+      const changedChunks = chunks.filter((chunk) => !previousChunks.includes(chunk));
+      previousChunks = chunks;
+      return getPoints(changedChunks).length;
+    });
+    expect(Math.max(...changedCounts)).toBeLessThanOrEqual(200);
+  },
+);
 
 test.each([
   [1, 100_000],

@@ -1,12 +1,12 @@
 import type { Coordinate, Segments } from '@bendline/core/geo/coordinate';
 import type { LineChunk } from './recorder-types';
 
-// A fix changes the growing chunk and at most one merged chunk, so it hands the map under 200 points.
-const CHUNK_POINT_COUNT = 90;
+/** A fix freezes one chunk and thins at most two chunks' worth, so it hands the map under 200 points. */
+const CHUNK_POINT_COUNT = 60;
 /** With the growing chunk, the map holds under 5,000 points. */
 const MAX_FROZEN_POINT_COUNT = 4900;
 /** The road just behind the rider is on screen, so it keeps every point. */
-const FULL_DETAIL_CHUNK_COUNT = 6;
+const FULL_DETAIL_CHUNK_COUNT = 10;
 /** A smaller chunk cannot be thinned, and is removed instead. That takes a thousand segments. */
 const MIN_REDUCIBLE_POINT_COUNT = 6;
 
@@ -77,8 +77,9 @@ export function createLiveLine(segments: Segments) {
   /** Replaces `count` chunks with one of half as many points. */
   function thinChunks(index: number, count: number) {
     const replaced = frozenChunks.splice(index, count);
-    const points = replaced.flatMap((chunk) => chunk.coordinates);
-    frozenPointCount -= points.length;
+    for (const chunk of replaced) frozenPointCount -= chunk.coordinates.length;
+    // The Set drops the point that adjacent chunks share.
+    const points = [...new Set(replaced.flatMap((chunk) => chunk.coordinates))];
     const [first] = replaced;
     if (!first || points.length < MIN_REDUCIBLE_POINT_COUNT) return;
 
