@@ -1,23 +1,32 @@
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import { colord } from 'colord';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/theme-context';
 
+/** Mountains, hills and road, from back to front. */
+const LANDSCAPE_PATHS = [
+  'M0 96 L30 66 L62 88 L108 38 L160 100 L214 78 L256 100 L308 54 L360 106 V180 H0Z',
+  'M0 130 C50 104 110 112 170 126 C240 140 300 106 360 124 V180 H0Z',
+  'M0 158 H360 V180 H0Z',
+];
 const WHEEL_CENTERS_X = [112, 248];
 const WHEEL_CENTER_Y = 126;
 
-/** A roadster in side view against hills, in the theme's colours. It fills an `accentTint` parent. */
+/** A roadster in side view against hills, in the theme's colours. It fills its parent. */
 export function BikeIllustration() {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
+  const skyColor = scheme === 'dark' ? colors.page : colors.accentTint;
+  const getLandscapeColor = (index: number) =>
+    colord(skyColor)
+      .mix(colors.muted, 0.16 + index * 0.1)
+      .toHex();
 
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 180" preserveAspectRatio="xMidYMax slice">
-      <Circle cx={288} cy={66} r={30} fill={colors.accent} opacity={0.55} />
-      <G fill={colors.accentText} opacity={0.1}>
-        <Path d="M0 96 L38 58 L66 82 L104 40 L160 100 L214 78 L256 104 L312 72 L360 106 V180 H0Z" />
-      </G>
-      <G fill={colors.accentText} fillOpacity={0.12}>
-        <Path d="M0 130 C50 104 110 112 170 126 C240 140 300 106 360 124 V180 H0Z" />
-        <Path d="M0 158 H360 V180 H0Z" />
-      </G>
+      <Rect width={360} height={180} fill={skyColor} />
+      <Circle cx={62} cy={64} r={26} fill={colors.accent} />
+      {LANDSCAPE_PATHS.map((path, index) => (
+        <Path key={path} d={path} fill={getLandscapeColor(index)} />
+      ))}
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {WHEEL_CENTERS_X.map((centerX) => (
           <G key={centerX}>
@@ -30,8 +39,8 @@ export function BikeIllustration() {
         <Path d="M126 88 L160 124 M220 74 L204 112 M122 123 L138 88" stroke={colors.muted} strokeWidth={4} />
         {/* Engine and its cooling fins */}
         <Path d="M178 97 H204 L201 116 L204 124 L198 136 H164 L156 126 L160 114 H175Z" fill={colors.text} />
-        <Path d="M181 102 H199 M180 107 H198 M179 112 H197" stroke={colors.accentTint} strokeWidth={1.6} />
-        <Circle cx={175} cy={125} r={6} stroke={colors.accentTint} strokeWidth={1.6} />
+        <Path d="M181 102 H199 M180 107 H198 M179 112 H197" stroke={skyColor} strokeWidth={1.6} />
+        <Circle cx={175} cy={125} r={6} stroke={skyColor} strokeWidth={1.6} />
         {/* Swingarm, fork and handlebar */}
         <Path d="M112 126 L160 122 M248 126 L219 60" stroke={colors.text} strokeWidth={5.5} />
         <Path d="M219 60 L214 51 L200 50" stroke={colors.text} strokeWidth={4} />

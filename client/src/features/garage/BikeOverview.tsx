@@ -12,7 +12,7 @@ export function BikeOverview({ bike }: { bike: Bike }) {
 
   return (
     <>
-      <View className="aspect-video bg-accentTint">
+      <View className="aspect-video">
         <View aria-hidden className="absolute inset-0">
           <BikeIllustration />
         </View>

@@ -63,7 +63,7 @@ export function BlockedRidersScreen() {
         query={query}
         keyExtractor={(rider) => rider.id}
         renderItem={({ item }) => <BlockedRiderRow rider={item} />}
-        contentContainerStyle={{ paddingBottom: bottom }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
         ListHeaderComponent={query.data?.length ? explanation : null}
         skeleton={<RiderRowSkeletons />}
         emptyState={

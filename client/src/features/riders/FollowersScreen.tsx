@@ -1,6 +1,7 @@
 import type { RiderSummary } from '@bendline/core/schemas/user';
 import { useLocalSearchParams } from 'expo-router';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import { View } from 'react-native';
 import { queryKeys } from '../../api/query-keys';
 import { usePagedQuery } from '../../api/use-paged-query';
 import { useApi } from '../../app-shell/runtime-context';
@@ -28,12 +29,14 @@ export function FollowersScreen() {
 
   function renderRemoveButton(follower: RiderSummary) {
     return (
-      <IconButton
-        icon={UserMinus}
-        color="muted"
-        label={`Remove ${follower.displayName}`}
-        onPress={() => void removeFollower(follower)}
-      />
+      <View className="-mx-2">
+        <IconButton
+          icon={UserMinus}
+          color="muted"
+          label={`Remove ${follower.displayName}`}
+          onPress={() => void removeFollower(follower)}
+        />
+      </View>
     );
   }
 

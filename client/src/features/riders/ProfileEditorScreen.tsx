@@ -33,7 +33,7 @@ function ProfileEditorForm({ account }: { account: Account }) {
         label="Home region"
         icon={MapPin}
         autoCapitalize="words"
-        hint="Everyone can see this, so name a region and not your street."
+        hint="This is public: name a region, not your street."
       />
       <FormField
         control={control}

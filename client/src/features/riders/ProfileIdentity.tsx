@@ -35,7 +35,7 @@ export function ProfileIdentity({ rider }: { rider: Account | Profile }) {
           {followsViewer && <Pill label="Follows you" />}
         </View>
       </View>
-      {bio !== null && <Text className="px-4 text-center">{bio}</Text>}
+      {bio !== null && <Text className="text-center">{bio}</Text>}
       {(homeRegion !== null || ridingSince !== null) && (
         <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
           {homeRegion !== null && <ProfileDetail icon={MapPin} text={homeRegion} />}

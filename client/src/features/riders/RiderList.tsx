@@ -35,7 +35,7 @@ export function RiderList({ query, emptyState, header, renderAction }: RiderList
       keyboardDismissMode="on-drag"
       // Anchoring to a row would scroll a refreshed ranking away from its top.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingTop: LIST_PADDING, paddingBottom: LIST_PADDING + bottom }}
+      contentContainerStyle={{ flexGrow: 1, paddingTop: LIST_PADDING, paddingBottom: LIST_PADDING + bottom }}
       ListHeaderComponent={header}
       skeleton={<RiderRowSkeletons />}
       emptyState={emptyState}
@@ -45,7 +45,7 @@ export function RiderList({ query, emptyState, header, renderAction }: RiderList
           description={describeRider(rider)}
           onPress={() => router.push(`/rider/${rider.id}`)}
         >
-          {rider.id !== viewerId && <FollowButton rider={rider} className="min-w-24" />}
+          {rider.id !== viewerId && <FollowButton rider={rider} className="min-w-[90px]" />}
           {renderAction?.(rider)}
         </RiderRow>
       )}

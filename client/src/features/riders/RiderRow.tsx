@@ -20,7 +20,7 @@ interface RiderRowProps {
 export function RiderRow({ rider, description, onPress, children }: RiderRowProps) {
   const identity = (
     <View className="flex-row items-center gap-3 py-2.5">
-      <Avatar rider={rider} size={52} />
+      <Avatar rider={rider} size={48} />
       <View className="flex-1">
         <Text variant="bodyStrong" numberOfLines={1}>
           {rider.displayName}
@@ -58,7 +58,7 @@ export function RiderRowSkeletons() {
     <SkeletonGroup className="px-4">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
         <View key={index} className="h-20 flex-row items-center gap-3">
-          <Skeleton className="h-[52px] w-[52px] rounded-full" />
+          <Skeleton className="h-12 w-12 rounded-full" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-3/4 rounded-small" />
             <Skeleton className="h-3 w-1/2 rounded-small" />
