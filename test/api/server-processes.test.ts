@@ -64,17 +64,29 @@ describe('a server killed during requests', () => {
   });
 });
 
-test('a ride whose few points span the globe is saved and posted within a 256 MB heap', async () => {
-  const server = await spawnListeningServer({
-    ...getServerVariables(backend),
-    NODE_OPTIONS: '--max-old-space-size=256',
+describe('with a 256 MB heap', () => {
+  async function createRiderOnCappedServer() {
+    const server = await spawnListeningServer({
+      ...getServerVariables(backend),
+      NODE_OPTIONS: '--max-old-space-size=256',
+    });
+    const rider = await createRider(backend);
+    return { ...rider, api: createTestApi(server.url, rider.token) };
+  }
+
+  test('a ride whose few points span the globe is saved and posted', async () => {
+    const rider = await createRiderOnCappedServer();
+    const circumnavigation = [-170, -60, 60, 170].map((lng) => ({ lat: 1, lng }));
+    const ride = await createRide(rider, { segments: [circumnavigation], movingSeconds: LIMITS.rideSeconds });
+    expect((await createPost(rider, { rideId: ride.id })).distanceM).toBeGreaterThan(37_000_000);
   });
-  const rider = await createRider(backend);
-  const api = createTestApi(server.url, rider.token);
-  const circumnavigation = [-170, -60, 60, 170].map((lng) => ({ lat: 1, lng }));
-  const ride = await createRide({ api }, { segments: [circumnavigation], movingSeconds: LIMITS.rideSeconds });
-  const post = await createPost({ ...rider, api }, { rideId: ride.id });
-  expect(post.distanceM).toBeGreaterThan(37_000_000);
+
+  test('millions of invalid segment starts are rejected', async () => {
+    const rider = await createRiderOnCappedServer();
+    await expect(createRide(rider, { segmentStarts: Array(3_000_000).fill(-1) })).rejects.toThrow(
+      'returned 400',
+    );
+  });
 });
 
 describe('two servers', () => {

@@ -9,6 +9,14 @@ const durationSchema = z
   .max(LIMITS.rideSeconds)
   .overwrite(Math.round);
 
+// Truncated first, because zod validates every element before it checks an array's length.
+const segmentStartsSchema = z.preprocess(
+  (starts: number[]) => (Array.isArray(starts) ? starts.slice(0, LIMITS.rideSegments + 1) : starts),
+  z
+    .array(z.int('Segment starts must be point indexes.').min(0))
+    .max(LIMITS.rideSegments, `A ride can have at most ${LIMITS.rideSegments} segments.`),
+);
+
 const editableRideSchema = z.object({
   bikeId: idSchema.nullish(),
   title: createRequiredTextSchema('Title', LIMITS.rideTitleLength),
@@ -29,10 +37,7 @@ export const rideInputSchema = editableRideSchema.extend({
     .min(0)
     .max(LIMITS.speedMps),
   polyline: z.string('The route must be an encoded polyline.'),
-  segmentStarts: z
-    .array(z.int().min(0))
-    .max(LIMITS.rideSegments, `A ride can have at most ${LIMITS.rideSegments} segments.`)
-    .default([0]),
+  segmentStarts: segmentStartsSchema.default([0]),
   timeStream: z.string().nullish(),
   speedStream: z.string().nullish(),
 });

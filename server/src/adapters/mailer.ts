@@ -1,6 +1,8 @@
 import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 10_000;
+// The enhanced status codes for a bad mailbox, domain or address syntax. Other refusals are the operator's.
+const BAD_RECIPIENT_REPLY = /^5\d\d[ -]5\.1\.[123] /;
 
 /** The SMTP server refused the recipient permanently, so a retry cannot succeed. */
 export class RecipientRejectedError extends Error {}
@@ -9,8 +11,8 @@ export interface Mailer {
   sendMail(message: { to: string; subject: string; text: string }): Promise<void>;
 }
 
-function throwMailError(error: Error & { command?: string; responseCode?: number }): never {
-  const isRejected = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 500;
+function throwMailError(error: Error & { response?: string }): never {
+  const isRejected = BAD_RECIPIENT_REPLY.test(error.response ?? '');
   throw isRejected ? new RecipientRejectedError('RCPT TO was rejected', { cause: error }) : error;
 }
 

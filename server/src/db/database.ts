@@ -52,7 +52,14 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
 }
 
 export function createPool(connectionString: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000, query_timeout: 30_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    // Also bounds the wait for a free connection during a burst.
+    connectionTimeoutMillis: 10_000,
+    query_timeout: 30_000,
+    // Releases the row locks of a server that lost its network in the middle of a transaction.
+    idle_in_transaction_session_timeout: 30_000,
+  });
   // A connection error with no listener ends the process; the pool listens only while a client is idle.
   const logConnectionError = (error: Error) => logger.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);

@@ -27,21 +27,21 @@ export function readImageFile({ mediaStorage }: ServerParts, storageKey: string,
   return mediaStorage.readFile(getImageFileName(storageKey, size));
 }
 
+async function removeImageFiles({ database, mediaStorage }: ServerParts, storageKey: string) {
+  await Promise.all(
+    imageSizeSchema.options.map((size) => mediaStorage.removeFile(getImageFileName(storageKey, size))),
+  );
+  await fileRemovalDb.deleteFileRemoval(database, storageKey);
+}
+
 /**
  * Removes the files of deleted images and abandoned uploads. Call after a commit that may have deleted
  * images. A failure is only logged: that commit stands, and the next sweep tries again.
  */
-export async function removeDueFiles({ database, mediaStorage, logger }: ServerParts) {
-  try {
-    for (const storageKey of await fileRemovalDb.listDueStorageKeys(database)) {
-      await Promise.all(
-        imageSizeSchema.options.map((size) => mediaStorage.removeFile(getImageFileName(storageKey, size))),
-      );
-      await fileRemovalDb.deleteFileRemoval(database, storageKey);
-    }
-  } catch (error) {
-    logger.error({ error }, 'image file removal failed');
-  }
+export async function removeDueFiles(parts: ServerParts) {
+  const logFailure = (error: unknown) => parts.logger.error({ error }, 'image file removal failed');
+  const storageKeys = await fileRemovalDb.listDueStorageKeys(parts.database).catch(logFailure);
+  for (const storageKey of storageKeys ?? []) await removeImageFiles(parts, storageKey).catch(logFailure);
 }
 
 export async function discardImageFiles(parts: ServerParts, storageKey: string) {
