@@ -51,6 +51,11 @@ test('an edge on the far side of the globe is not cut', () => {
   expect(cutCircles([line], [createCircle({ lat: 10, lng: 0 })])).toEqual([line]);
 });
 
+test('a line that would break into over 20,000 stretches leaves none', () => {
+  const line = Array.from({ length: 20_002 }, (_, index) => offsetFromHome(index % 2 === 0 ? -2000 : 2000));
+  expect(cutCircles([line], [createCircle(HOME)])).toEqual([]);
+});
+
 test('what remains of any line is the part outside all circles', () => {
   const meters = fc.integer({ min: -2500, max: 2500 });
   const offsets = fc.array(fc.tuple(meters, meters), { minLength: 2, maxLength: 6 });

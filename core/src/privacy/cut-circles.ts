@@ -1,7 +1,11 @@
 import type { Segments } from '../geo/coordinate';
 import { interpolateCoordinate } from '../geo/resample';
+import { LIMITS } from '../limits';
 import { findSpanInCircle, type Circle, type EdgeSpan } from './circle';
 import type { RoutePoint } from './route-point';
+
+// Bounds memory for a line that crosses many circles with every edge.
+const MAX_STRETCH_COUNT = 2 * LIMITS.rideSegments;
 
 function interpolatePoint(from: RoutePoint, to: RoutePoint, fraction: number): RoutePoint {
   if (fraction === 0) return from;
@@ -28,23 +32,27 @@ function findVisibleSpans(from: RoutePoint, to: RoutePoint, circles: readonly Ci
   return visibleSpans;
 }
 
-function cutSegment(segment: readonly RoutePoint[], circles: readonly Circle[]): RoutePoint[][] {
-  const stretches: RoutePoint[][] = [];
-  segment.forEach((to, index) => {
-    const from = segment[index - 1];
-    if (!from) return;
-    for (const span of findVisibleSpans(from, to, circles)) {
-      const start = interpolatePoint(from, to, span.start);
-      const end = interpolatePoint(from, to, span.end);
-      const lastStretch = stretches.at(-1);
-      if (lastStretch?.at(-1) === start) lastStretch.push(end);
-      else stretches.push([start, end]);
-    }
-  });
-  return stretches;
-}
-
-/** The stretches of `segments` that are outside every circle. A cut falls on the rim, not on a recorded point. */
+/**
+ * The stretches of `segments` that are outside every circle, or none if there are over
+ * MAX_STRETCH_COUNT. A cut falls on the rim, not on a recorded point.
+ */
 export function cutCircles(segments: Segments<RoutePoint>, circles: readonly Circle[]): RoutePoint[][] {
-  return segments.flatMap((segment) => cutSegment(segment, circles));
+  const stretches: RoutePoint[][] = [];
+  for (const segment of segments) {
+    let stretch: RoutePoint[] = [];
+    for (const [index, to] of segment.entries()) {
+      const from = segment[index - 1];
+      if (!from) continue;
+      for (const span of findVisibleSpans(from, to, circles)) {
+        const start = interpolatePoint(from, to, span.start);
+        if (stretch.at(-1) !== start) {
+          stretch = [start];
+          stretches.push(stretch);
+        }
+        stretch.push(interpolatePoint(from, to, span.end));
+      }
+      if (stretches.length > MAX_STRETCH_COUNT) return [];
+    }
+  }
+  return stretches;
 }

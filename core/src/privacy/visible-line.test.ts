@@ -17,9 +17,10 @@ test('nothing is visible if an end has no zone', () => {
   expect(findVisibleLine([createGridLine([0, 0], [9000, 0])], createZones([HOME]))).toEqual([]);
 });
 
-test('nothing is visible of a ride that stops in over 100 zones', () => {
-  const ride = Array.from({ length: 51 }, (_, row) => createGridLine([0, row * 3000], [9000, row * 3000]));
-  expect(findVisibleLine(ride, createZones(ride.flat()))).toEqual([]);
+test('nothing is visible of a ride with too many points and zones to cut', () => {
+  const legs = Array.from({ length: 200 }, (_, row) => createGridLine([0, row * 3000], [9000, row * 3000]));
+  const ride = legs.map((leg) => resampleLine(leg, 50));
+  expect(findVisibleLine(ride, createZones(legs.flat()))).toEqual([]);
 });
 
 describe('the home zone, on a ride between two other places', () => {

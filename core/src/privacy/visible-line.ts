@@ -1,13 +1,14 @@
 import type { Coordinate, Segments } from '../geo/coordinate';
 import { METERS_PER_DEGREE } from '../geo/local-plane';
+import { countPoints } from '../geo/simplify';
 import { isInCircle, type Circle } from './circle';
 import { cutCircles } from './cut-circles';
 import { getRideEnds, ZONE_RADIUS_M } from './privacy-zone';
 import type { RoutePoint } from './route-point';
 import { findStops } from './stops';
 
-// Bounds the cost of cutting, which is edges times circles.
-const MAX_CUT_CIRCLE_COUNT = 100;
+// Cutting tests every edge against every circle. This allows over 200 zones for a 12-hour ride.
+const MAX_INTERSECTION_TEST_COUNT = 10_000_000;
 
 function getLatitudeBand({ lat }: Coordinate): number {
   return Math.floor((lat * METERS_PER_DEGREE) / ZONE_RADIUS_M);
@@ -37,5 +38,6 @@ export function findVisibleLine(segments: Segments<RoutePoint>, zones: readonly 
   const areEndsCovered = getRideEnds(segments).every((end) =>
     stopZones.some((zone) => isInCircle(end, zone)),
   );
-  return areEndsCovered && stopZones.length <= MAX_CUT_CIRCLE_COUNT ? cutCircles(segments, stopZones) : [];
+  const isWithinWorkLimit = countPoints(segments) * stopZones.length <= MAX_INTERSECTION_TEST_COUNT;
+  return areEndsCovered && isWithinWorkLimit ? cutCircles(segments, stopZones) : [];
 }
