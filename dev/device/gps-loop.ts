@@ -5,6 +5,8 @@ import type { GpsSimulator } from './gps-simulator';
 import { deliverFixBatch } from './simulated-location';
 
 const TICK_INTERVAL_MS = 200;
+// Covers a hidden tab, whose timers run once a minute, but not a computer that was asleep.
+const MAX_BACKLOG_MS = 120_000;
 const APPROXIMATE_ACCURACY_M = 2000;
 
 /** Feeds the simulator's fixes to the app, one per simulated second, and rides while the app records. */
@@ -19,6 +21,7 @@ export function startGpsLoop(simulator: GpsSimulator) {
 
   function collectDueFixes() {
     const fixes = [];
+    lastFixTimeMs = Math.max(lastFixTimeMs, getDeviceTimeMs() - MAX_BACKLOG_MS);
     while (lastFixTimeMs + 1000 <= getDeviceTimeMs()) {
       lastFixTimeMs += 1000;
       const fix = simulator.store.getState().usesBrowserLocation

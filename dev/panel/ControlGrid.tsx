@@ -25,7 +25,7 @@ export function ControlGrid({ controls }: { controls: Control[] }) {
           role={isOn === undefined ? 'button' : 'switch'}
           aria-checked={isOn}
           onPress={onPress}
-          className={`min-h-11 grow basis-[45%] flex-row items-center gap-2 px-3 ${getSelectionClass(isOn)}`}
+          className={`min-h-11 grow basis-[45%] flex-row items-center gap-2 px-3 py-1 ${getSelectionClass(isOn)}`}
         >
           <Icon icon={icon} size={18} color={isOn ? 'accentText' : 'muted'} />
           <Text variant="smallStrong" color={isOn ? 'accentText' : 'text'} className="flex-1">

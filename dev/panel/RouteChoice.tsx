@@ -46,7 +46,7 @@ export function RouteChoice({ phone: { simulator, getGuideLine } }: { phone: Fra
               onPress={() => simulator.selectSource({ kind: 'demo', routeIndex })}
               className={`grow basis-[45%] overflow-hidden ${getSelectionClass(isSelected)}`}
             >
-              <RouteThumbnail route={thumbnail} className="h-20" />
+              <RouteThumbnail route={thumbnail} className="mt-2 h-[72px]" />
               <View className="flex-row items-baseline justify-between gap-1 px-3 py-1.5">
                 <Text variant="smallStrong" numberOfLines={1} className="flex-1">
                   {passName}

@@ -6,38 +6,32 @@ export interface Field {
   values: Float32Array;
 }
 
-interface Corner extends Point {
-  value: number;
-}
-
-type Cell = [Corner, Corner, Corner, Corner];
-
 export function readField({ size, values }: Field, column: number, row: number): number {
   return values[row * size + column] ?? 0;
 }
 
-function forEachCell(field: Field, visitCell: (cell: Cell, min: number, max: number) => void) {
-  const readCorner = (x: number, y: number): Corner => ({ x, y, value: readField(field, x, y) });
+function forEachCell(field: Field, visitCell: (x: number, y: number, min: number, max: number) => void) {
   for (let y = 0; y < field.size - 1; y += 1) {
     for (let x = 0; x < field.size - 1; x += 1) {
-      const cell: Cell = [
-        readCorner(x, y),
-        readCorner(x + 1, y),
-        readCorner(x + 1, y + 1),
-        readCorner(x, y + 1),
-      ];
-      const values = cell.map((corner) => corner.value);
-      visitCell(cell, Math.min(...values), Math.max(...values));
+      const topLeft = readField(field, x, y);
+      const topRight = readField(field, x + 1, y);
+      const bottomLeft = readField(field, x, y + 1);
+      const bottomRight = readField(field, x + 1, y + 1);
+      const min = Math.min(topLeft, topRight, bottomLeft, bottomRight);
+      const max = Math.max(topLeft, topRight, bottomLeft, bottomRight);
+      visitCell(x, y, min, max);
     }
   }
 }
 
 /** Marching squares for one cell: where its edges cross `level`, and the polygon of its part above `level`. */
-function clipCell(cell: Cell, level: number) {
+function clipCell(field: Field, left: number, top: number, level: number) {
+  const readCorner = (x: number, y: number) => ({ x, y, value: readField(field, x, y) });
   const crossings: Point[] = [];
   const polygon: Point[] = [];
-  let previous = cell[3];
-  for (const corner of cell) {
+  let previous = readCorner(left, top + 1);
+  const corners = [readCorner(left, top), readCorner(left + 1, top), readCorner(left + 1, top + 1), previous];
+  for (const corner of corners) {
     if (previous.value > level !== corner.value > level) {
       const crossing = interpolatePoint(
         previous,
@@ -58,8 +52,7 @@ export function tracePositiveArea(field: Field): Path2D {
   const path = new Path2D();
   // Adjacent full cells of a row are merged into one rectangle.
   let runLength = 0;
-  forEachCell(field, (cell, min, max) => {
-    const { x, y } = cell[0];
+  forEachCell(field, (x, y, min, max) => {
     const isFull = min > 0;
     if (isFull) runLength += 1;
     if (runLength > 0 && (!isFull || x === field.size - 2)) {
@@ -67,7 +60,7 @@ export function tracePositiveArea(field: Field): Path2D {
       runLength = 0;
     }
     if (isFull || max <= 0) return;
-    clipCell(cell, 0).polygon.forEach((point, index) =>
+    clipCell(field, x, y, 0).polygon.forEach((point, index) =>
       index === 0 ? path.moveTo(point.x, point.y) : path.lineTo(point.x, point.y),
     );
   });
@@ -77,9 +70,9 @@ export function tracePositiveArea(field: Field): Path2D {
 /** Lines where `field` equals a multiple of `interval`, in grid units. */
 export function traceContours(field: Field, interval: number): Path2D {
   const path = new Path2D();
-  forEachCell(field, (cell, min, max) => {
+  forEachCell(field, (x, y, min, max) => {
     for (let level = Math.ceil(min / interval) * interval; level < max; level += interval) {
-      clipCell(cell, level).crossings.forEach((point, index) =>
+      clipCell(field, x, y, level).crossings.forEach((point, index) =>
         index % 2 === 0 ? path.moveTo(point.x, point.y) : path.lineTo(point.x, point.y),
       );
     }
