@@ -19,7 +19,7 @@ export function RideStats({ ride }: RideStatsProps) {
     <Card className="px-5">
       <View className="flex-row flex-wrap items-center justify-between gap-3 py-4">
         <Stat label="Distance" isLarge {...formatDistance(ride.distanceM, units)} />
-        <BendsPill bends={ride.bends} />
+        {ride.distanceM > 0 && <BendsPill bends={ride.bends} />}
       </View>
       <View className="flex-row flex-wrap gap-y-4 border-t border-border py-4">
         <Stat label="Moving time" className="w-1/2" {...formatDuration(ride.movingSeconds)} />

@@ -22,7 +22,7 @@ export function RideWithoutTrack({ ride, error, onRetry }: RideWithoutTrackProps
       <RideHeading ride={ride} />
       <Banner
         icon={CloudDownload}
-        title="The map and photos aren't on this phone"
+        title="Map and photos didn't load"
         message={getErrorMessage(error)}
         action={{ label: 'Try again', onPress: onRetry }}
       />

@@ -25,11 +25,7 @@ function describeSample({ speedMps, distanceM, point }: SpeedSample, units: Unit
 }
 
 /** Speed over distance. A tap or a horizontal drag selects a sample; a vertical drag scrolls the page. */
-export function SpeedChart({
-  speedView: { samples, topSpeedMps },
-  selectedIndex,
-  onSelect,
-}: SpeedChartProps) {
+export function SpeedChart({ speedView: { samples, scale }, selectedIndex, onSelect }: SpeedChartProps) {
   const units = useUnits();
   const [width, setWidth] = useState(0);
   const totalDistanceM = samples.at(-1)?.distanceM ?? 0;
@@ -55,7 +51,7 @@ export function SpeedChart({
         <Text role="heading" variant="bodyStrong">
           Speed
         </Text>
-        <SpeedLegend topSpeedMps={topSpeedMps} />
+        <SpeedLegend scale={scale} />
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
@@ -74,7 +70,7 @@ export function SpeedChart({
           <SpeedPlot
             samples={samples}
             totalDistanceM={totalDistanceM}
-            topSpeedMps={topSpeedMps}
+            scale={scale}
             selectedSample={selectedSample}
             width={width}
           />

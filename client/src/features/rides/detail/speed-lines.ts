@@ -8,9 +8,14 @@ const MAX_POINT_COUNT = 2000;
 /** Slowest first. A data scale, so it is the same for every theme and accent. */
 export const SPEED_COLORS = ['#2563eb', '#06b6d4', '#65c21a', '#f59e0b', '#e11d48'] as const;
 
-/** The colours divide 0 to `topSpeedMps` into equal bands. */
-export function getSpeedColor(speedMps: number, topSpeedMps: number): string {
-  const bandIndex = Math.floor((speedMps / topSpeedMps) * SPEED_COLORS.length);
+/** SPEED_COLORS divide this range into equal bands. */
+export interface SpeedScale {
+  minMps: number;
+  maxMps: number;
+}
+
+function getSpeedColor(speedMps: number, { minMps, maxMps }: SpeedScale): string {
+  const bandIndex = Math.floor(((speedMps - minMps) / (maxMps - minMps)) * SPEED_COLORS.length);
   return SPEED_COLORS[Math.min(bandIndex, SPEED_COLORS.length - 1)] ?? SPEED_COLORS[0];
 }
 
@@ -32,11 +37,11 @@ function joinLines(lines: readonly ColoredLine[]): ColoredLine[] {
 }
 
 /** The route coloured by speed, with at most MAX_POINT_COUNT points. */
-export function createSpeedLines(sections: readonly SpeedSection[], topSpeedMps: number): MapLine[] {
+export function createSpeedLines(sections: readonly SpeedSection[], scale: SpeedScale): MapLine[] {
   const lines = joinLines(
     sections.map(({ points, speedMps }) => ({
       coordinates: points,
-      color: getSpeedColor(speedMps, topSpeedMps),
+      color: getSpeedColor(speedMps, scale),
     })),
   );
   // Simplifying can drop lines, but it keeps each remaining line's first point.

@@ -77,5 +77,5 @@ it.each([
 });
 
 it('scales by the fastest sample if the ride has no top speed', () => {
-  expect(createView([createSegment([8, 8, 8])], 0).topSpeedMps).toBeCloseTo(8);
+  expect(createView([createSegment([8, 8, 8])], 0).scale.maxMps).toBeCloseTo(8);
 });
