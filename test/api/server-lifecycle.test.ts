@@ -29,9 +29,11 @@ describe('start', () => {
     );
   });
 
-  test('an unwritable directory names MEDIA_DIR', async () => {
-    const pathInsideFile = join(import.meta.filename, 'media');
-    await expect(startServer({ ...settings, MEDIA_DIR: pathInsideFile })).rejects.toThrow(
+  test.each([
+    ['inside a file', join(import.meta.filename, 'media')],
+    ['on a virtual file system', '/proc/bendline/media'],
+  ])('a directory %s names MEDIA_DIR', async (_description, directory) => {
+    await expect(startServer({ ...settings, MEDIA_DIR: directory })).rejects.toThrow(
       /^MEDIA_DIR is not usable: .+$/,
     );
   });

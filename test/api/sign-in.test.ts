@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
 import { dumpTables } from '../support/stored-data';
 import { createTestApi } from '../support/test-api';
+import { createRideInput } from '../support/test-rides';
 
 const backend = await startSharedBackend();
 const api = createTestApi(backend.url);
@@ -109,7 +110,9 @@ describe('rate limits', () => {
   test('allows a signed-in burst of 200 writes', async () => {
     const rider = await signIn();
     const responses = await Promise.all(
-      Array.from({ length: 200 }, () => rider.api.sendRequest('reorderBikes', { body: { bikeIds: [] } })),
+      Array.from({ length: 200 }, () =>
+        rider.api.sendRequest('createRide', { body: createRideInput({ distanceM: 300 }) }),
+      ),
     );
     expect(responses.filter(({ ok }) => ok)).toHaveLength(200);
   });

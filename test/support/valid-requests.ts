@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createBike, createBikeInput } from './test-bikes';
-import { createJpeg, uploadImage } from './test-images';
+import { createJpeg } from './test-images';
 import { createComment, createPost } from './test-posts';
 import type { TestRider } from './test-rider';
 import { addRidePhoto, createRide, createRideInput } from './test-rides';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 
 export interface MediaStorage {
   /** Resolves once the file would survive a power failure. */
@@ -20,9 +21,18 @@ async function syncToDisk(path: string) {
   }
 }
 
+/** mkdir's `recursive` option loops forever where an existing parent answers ENOENT, as /proc does. */
+async function createDirectory(path: string) {
+  if (existsSync(path)) return;
+  await createDirectory(dirname(path));
+  await mkdir(path).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EEXIST') throw error;
+  });
+}
+
 /** Creates `directory` if it is missing, and throws if it cannot be written. */
 export async function openMediaDirectory(directory: string): Promise<MediaStorage> {
-  await mkdir(directory, { recursive: true });
+  await createDirectory(resolve(directory));
   const probePath = join(directory, `${randomUUID()}.probe`);
   await writeFile(probePath, '');
   await rm(probePath);
