@@ -1,13 +1,15 @@
 import type { PrivacyZone } from '@bendline/core/privacy/privacy-zone';
 import type { Queryable } from './database';
 
-export function listPrivacyZones(db: Queryable, ownerId: string) {
-  return db.query<PrivacyZone>(
-    `SELECT json_build_object('lat', anchor_lat, 'lng', anchor_lng) AS anchor,
-       json_build_object('lat', center_lat, 'lng', center_lng) AS center
-     FROM privacy_zones WHERE owner_id = $1`,
+export async function listPrivacyZones(db: Queryable, ownerId: string): Promise<PrivacyZone[]> {
+  const rows = await db.query<Record<'anchor_lat' | 'anchor_lng' | 'center_lat' | 'center_lng', number>>(
+    'SELECT anchor_lat, anchor_lng, center_lat, center_lng FROM privacy_zones WHERE owner_id = $1',
     [ownerId],
   );
+  return rows.map((row) => ({
+    anchor: { lat: row.anchor_lat, lng: row.anchor_lng },
+    center: { lat: row.center_lat, lng: row.center_lng },
+  }));
 }
 
 export async function insertPrivacyZone(db: Queryable, ownerId: string, { anchor, center }: PrivacyZone) {

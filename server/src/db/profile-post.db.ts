@@ -33,27 +33,35 @@ export async function listProfilePosts(db: Queryable, viewerId: string, riderId:
 
 const photoCursorSchema = z.tuple([timeKeySchema, idSchema, integerKeySchema]);
 
+// The photos of `post` that follow the cursor ($3, $4, $5) and are in no newer post on the profile.
+const LISTED_PHOTOS_SQL = `
+  SELECT * FROM post_photos AS photo
+  WHERE post_id = post.id AND (post.id <> $4 OR sort_index > $5) AND NOT EXISTS (
+    SELECT FROM post_photos AS other
+    WHERE other.photo_id = photo.photo_id AND other.post_id <> post.id AND (
+      SELECT (created_at, id) > (post.created_at, post.id)
+      FROM (${PROFILE_POSTS_SQL}) AS other_post WHERE id = other.post_id
+    )
+  )
+  ORDER BY sort_index LIMIT ${PAGE_ROW_LIMIT}`;
+
 const PROFILE_PHOTO_SQL = buildObjectSql(
-  `photo.photo_id AS id, ${buildImageUrlSql('photo.image_id')} AS url, images.width, images.height,
-   photo.post_id AS "postId"`,
+  `photo_id AS id, ${buildImageUrlSql('image_id')} AS url, width, height, post_id AS "postId"`,
 );
 
-/** A photo that is in several posts is listed once, with the newest of them. */
+// Limiting the posts first bounds the sort, whatever the planner estimates for this rider.
+const PROFILE_PHOTOS_SQL = `
+  SELECT (SELECT ${PROFILE_PHOTO_SQL} FROM images WHERE images.id = image_id) AS item,
+    ${buildTimeCursorSql('post.created_at', 'post.id', 'photo.sort_index')} AS cursor
+  FROM (
+    SELECT * FROM (${PROFILE_POSTS_SQL}) AS post
+    WHERE photo_count > 0 AND (created_at, id) <= ($3, $4)
+      AND (SELECT true FROM (${LISTED_PHOTOS_SQL}) AS listed_photo LIMIT 1)
+    ORDER BY created_at DESC, id DESC LIMIT ${PAGE_ROW_LIMIT}
+  ) AS post, LATERAL (${LISTED_PHOTOS_SQL}) AS photo
+  ORDER BY post.created_at DESC, post.id DESC, photo.sort_index LIMIT ${PAGE_ROW_LIMIT}`;
+
 export async function listProfilePhotos(db: Queryable, viewerId: string, riderId: string, cursor?: string) {
   const keys = cursor ? parseCursor(cursor, photoCursorSchema) : [...parseTimeCursor(undefined), 0];
-  const rows = await db.query<PageRow<ProfilePhoto>>(
-    `SELECT ${PROFILE_PHOTO_SQL} AS item,
-       ${buildTimeCursorSql('post.created_at', 'post.id', 'photo.sort_index')} AS cursor
-     FROM (${PROFILE_POSTS_SQL} AND photo_count > 0 AND (created_at, id) <= ($3, $4)) AS post
-     JOIN post_photos AS photo ON photo.post_id = post.id AND (post.id <> $4 OR photo.sort_index > $5)
-     JOIN images ON images.id = photo.image_id
-     WHERE post.id = (
-       SELECT id FROM (${PROFILE_POSTS_SQL} AND ride_id = post.ride_id) AS ride_post
-       JOIN post_photos ON post_id = ride_post.id AND photo_id = photo.photo_id
-       ORDER BY created_at DESC, id DESC LIMIT 1
-     )
-     ORDER BY post.created_at DESC, post.id DESC, photo.sort_index LIMIT ${PAGE_ROW_LIMIT}`,
-    [viewerId, riderId, ...keys],
-  );
-  return createPage(rows);
+  return createPage(await db.query<PageRow<ProfilePhoto>>(PROFILE_PHOTOS_SQL, [viewerId, riderId, ...keys]));
 }

@@ -15,6 +15,7 @@ CREATE TABLE blocks (
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );
+CREATE INDEX ON blocks (blocker_id, created_at, blocked_id);
 CREATE INDEX ON blocks (blocked_id, blocker_id);
 
 -- The anchor is the ride end that created the zone; the center is secret. Zones outlive their
@@ -52,6 +53,7 @@ CREATE TABLE posts (
 CREATE INDEX ON posts (created_at, id) WHERE visibility = 'public';
 CREATE INDEX ON posts (created_at, id) INCLUDE (author_id);
 CREATE INDEX ON posts (author_id, created_at, id);
+CREATE INDEX ON posts (author_id, created_at, id) WHERE photo_count > 0;
 CREATE INDEX ON posts (ride_id);
 
 -- Separate from posts so that feeds read small rows.
