@@ -68,3 +68,13 @@ test("a profile's photos keep their order in the post across pages", async () =>
   );
   expect(items.map((item) => item.id)).toEqual(photoIds);
 });
+
+test('a photo reposted for followers is still listed with its public post', async () => {
+  const [rider] = riders;
+  const { id: rideId } = await createRide(rider);
+  const { id } = await addRidePhoto(rider, rideId);
+  const publicPost = await createPost(rider, { rideId, photoIds: [id] });
+  await createPost(rider, { rideId, photoIds: [id], visibility: 'followers' });
+  const { items } = await viewer.api.listRiderPhotos({ params: { id: rider.id } });
+  expect(items).toMatchObject([{ id, postId: publicPost.id }]);
+});

@@ -136,14 +136,17 @@ LANGUAGE sql STABLE AS $$
     ))
 $$;
 
+-- Each scalar subquery is one index probe per post. As a join or EXISTS, it may be planned with a
+-- hash table whose set-up cost grows with the number of riders or follows.
 CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts
 LANGUAGE sql STABLE AS $$
-  SELECT posts.* FROM posts
-  JOIN visible_riders(viewer_id) AS author ON author.id = posts.author_id
-  WHERE posts.visibility = 'public'
-    OR posts.author_id = viewer_id
-    -- A scalar subquery is one index probe; EXISTS may be planned as a hash of all the viewer's follows.
-    OR (SELECT true FROM follows WHERE follower_id = viewer_id AND followee_id = posts.author_id)
+  SELECT * FROM posts
+  WHERE (SELECT true FROM visible_riders(viewer_id) AS author WHERE author.id = posts.author_id)
+    AND (
+      visibility = 'public'
+      OR author_id = viewer_id
+      OR (SELECT true FROM follows WHERE follower_id = viewer_id AND followee_id = posts.author_id)
+    )
 $$;
 
 CREATE FUNCTION visible_post_photos(viewer_id uuid) RETURNS SETOF post_photos
