@@ -19,6 +19,7 @@ export interface GpxLine {
 }
 
 export interface GpxDocument {
+  creator: string | null;
   name: string | null;
   track: GpxLine;
   route: GpxLine;
@@ -42,6 +43,7 @@ function parseTimeMs(text: string): number | null {
 function createDocumentParser() {
   const parser = new SaxesParser();
   const document: GpxDocument = {
+    creator: null,
     name: null,
     track: { name: null, segments: [] },
     route: { name: null, segments: [] },
@@ -92,6 +94,7 @@ function createDocumentParser() {
     if (name === 'trkpt' || name === 'rtept') openPoint(tag.attributes);
     // Garmin stores the road between two route points in rpt extension elements.
     else if (name === 'rpt' && openElements.at(-4) === 'rtept') openPoint(tag.attributes);
+    else if (name === 'gpx') document.creator = tag.attributes.creator ?? null;
     else if (name === 'wpt') document.waypointCount += 1;
   });
   parser.on('text', (value) => (text += value));

@@ -1,6 +1,8 @@
 import escapeMarkup from 'escape-html';
 import type { Coordinate, Segments } from '../geo/coordinate';
 
+export const GPX_CREATOR = 'Bendline';
+
 // XML 1.0 cannot represent these characters, even escaped.
 const ILLEGAL_XML_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
@@ -15,7 +17,7 @@ function formatPoint({ lat, lng, timeMs }: ExportedPoint): string {
 export function writeGpx(title: string, segments: Segments<ExportedPoint>): string {
   const lines = [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Bendline" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">`,
     '  <trk>',
     `    <name>${escapeMarkup(title.replace(ILLEGAL_XML_CHARACTERS, ''))}</name>`,
     '    <type>motorcycling</type>',

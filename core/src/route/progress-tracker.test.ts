@@ -7,6 +7,7 @@ import {
   sampleRoad,
 } from '../../../test/support/generated-road';
 import { computeDestination } from '../geo/bearing';
+import { measureRoute } from './measured-route';
 import { createProgressTracker } from './progress-tracker';
 
 const FIX_SPACING_M = 15;
@@ -26,7 +27,8 @@ const ROADS = {
   'a road across the antimeridian': buildRoad([createStraight(3000)], { lat: -16.8, lng: 179.99 }, 90),
 };
 
-const createTracker = (road, completedM = 0) => createProgressTracker([sampleRoad(road, 5)], completedM);
+const createTracker = (road, completedM = 0) =>
+  createProgressTracker(measureRoute([sampleRoad(road, 5)]), completedM);
 const ridePositions = (tracker, positions) => positions.map((position) => tracker.updatePosition(position));
 const rideRoad = (tracker, road) => ridePositions(tracker, sampleRoad(road, FIX_SPACING_M)).at(-1);
 const findLargestErrorM = (updates) =>
@@ -71,6 +73,10 @@ it('does not finish a loop that the rider reaches by its closing stretch', () =>
   expect(progress.completedM).toBeCloseTo(300, -1.5);
 });
 
+it('does not finish for a rider who begins at the end', () => {
+  expect(createTracker(straight).updatePosition(straight.at(-1)).completedM).toBe(0);
+});
+
 it('points to the nearest part of the route when off it', () => {
   const { status, rejoin } = createTracker(straight).updatePosition(
     computeDestination(straight[1000], 90, 400),
@@ -106,11 +112,11 @@ it('resumes on the lap that was stored', () => {
 });
 
 it('adds no distance for the gap between two stretches', () => {
-  const tracker = createProgressTracker([straight.slice(0, 1001), straight.slice(3000)]);
+  const tracker = createProgressTracker(measureRoute([straight.slice(0, 1001), straight.slice(3000)]));
   const progress = rideRoad(tracker, straight.slice(0, 3511));
   expect([progress.lengthM, progress.completedM].map(Math.round)).toEqual([2000, 1510]);
 });
 
 it('rejects a route with no edge', () => {
-  expect(() => createProgressTracker([[ROAD_ORIGIN]])).toThrow(RangeError);
+  expect(() => createProgressTracker(measureRoute([[ROAD_ORIGIN]]))).toThrow(RangeError);
 });

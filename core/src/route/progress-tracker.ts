@@ -1,6 +1,7 @@
 import { computeBearingDeg } from '../geo/bearing';
 import type { Coordinate, Segments } from '../geo/coordinate';
 import { computeDistanceM } from '../geo/distance';
+import type { RouteVertex } from './measured-route';
 import { computeAlignment, findPasses, rankPasses, type Hypothesis, type Movement } from './pass-selection';
 import {
   createRouteIndex,
@@ -64,13 +65,21 @@ function findRejoinPoint(matches: RouteMatch[], position: Coordinate): RouteProg
   };
 }
 
+/** The length of the last stretch, on which the route cannot be joined. */
+function computeClosingLengthM({ start, end, lengthM }: RouteIndex): number {
+  const isLoop = computeDistanceM(start, end) < LOOP_CLOSING_LENGTH_M;
+  return Math.min(isLoop ? LOOP_CLOSING_LENGTH_M : 2 * MAX_OFFSET_M, lengthM / 4);
+}
+
 /** `initialCompletedM` resumes from stored progress. */
-export function createProgressTracker(segments: Segments, initialCompletedM = 0): ProgressTracker {
+export function createProgressTracker(
+  segments: Segments<RouteVertex>,
+  initialCompletedM = 0,
+): ProgressTracker {
   const index = createRouteIndex(segments);
   const { lengthM } = index;
   const matchPosition = createCachedMatcher(index);
-  const closingLengthM = Math.min(LOOP_CLOSING_LENGTH_M, lengthM / 4);
-  const isLoop = computeDistanceM(index.start, index.end) < closingLengthM;
+  const closingLengthM = computeClosingLengthM(index);
 
   let progress: RouteProgress = {
     status: initialCompletedM >= lengthM ? 'finished' : 'waiting',
@@ -82,9 +91,9 @@ export function createProgressTracker(segments: Segments, initialCompletedM = 0)
   let previousPosition: Coordinate | undefined;
   let wrongWayM = 0;
 
-  // A rider who reaches a loop's start by its closing stretch has not finished it.
+  // A rider who begins at the route's end, or reaches a loop's start by its last stretch, has not finished.
   function isApproachToStart({ alongM }: RouteMatch): boolean {
-    return isLoop && progress.completedM < closingLengthM && alongM > lengthM - closingLengthM;
+    return progress.completedM < closingLengthM && alongM > lengthM - closingLengthM;
   }
 
   function computeProgress(position: Coordinate, movement: Movement): RouteProgress {

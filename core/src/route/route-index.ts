@@ -1,20 +1,13 @@
 import Flatbush from 'flatbush';
 import { computeBearingDeg } from '../geo/bearing';
 import type { Coordinate, Segments } from '../geo/coordinate';
-import { computeDistanceM, RADIANS_PER_DEGREE } from '../geo/distance';
+import { RADIANS_PER_DEGREE } from '../geo/distance';
 import { createLocalProjection, METERS_PER_DEGREE } from '../geo/local-plane';
 import { projectCoordinate } from '../geo/mercator';
 import { interpolateCoordinate } from '../geo/resample';
-import { simplifyLine } from '../geo/simplify';
+import type { RouteVertex } from './measured-route';
 
-// Bounds the number of edges near any position, however densely the line was sampled.
-const SIMPLIFY_TOLERANCE_M = 3;
 const DISTANT_EDGE_COUNT = 8;
-
-interface RouteVertex extends Coordinate {
-  /** Distance from the start along the original line. Gaps between segments add nothing. */
-  alongM: number;
-}
 
 export interface RouteEdge {
   from: RouteVertex;
@@ -32,17 +25,10 @@ export interface RouteMatch {
 
 export type RouteIndex = ReturnType<typeof createRouteIndex>;
 
-function buildEdges(segments: Segments): RouteEdge[] {
-  let alongM = 0;
-  return segments.flatMap((segment) => {
-    const vertices = segment.map((point, index) => {
-      alongM += computeDistanceM(segment[index - 1] ?? point, point);
-      return { lat: point.lat, lng: point.lng, alongM };
-    });
-    return simplifyLine(vertices, SIMPLIFY_TOLERANCE_M).flatMap((to, index, line) => {
-      const from = line[index - 1];
-      return from ? { from, to, bearingDeg: computeBearingDeg(from, to) } : [];
-    });
+function buildEdges(vertices: readonly RouteVertex[]): RouteEdge[] {
+  return vertices.flatMap((to, index) => {
+    const from = vertices[index - 1];
+    return from ? { from, to, bearingDeg: computeBearingDeg(from, to) } : [];
   });
 }
 
@@ -64,8 +50,8 @@ export function matchEdges(edges: readonly RouteEdge[], position: Coordinate): R
 }
 
 /** Throws RangeError unless a segment has at least two points. */
-export function createRouteIndex(segments: Segments) {
-  const edges = buildEdges(segments);
+export function createRouteIndex(segments: Segments<RouteVertex>) {
+  const edges = segments.flatMap(buildEdges);
   const start = edges[0]?.from;
   const end = edges.at(-1)?.to;
   if (!start || !end) throw new RangeError('segments must contain a segment with at least two points');
