@@ -12,7 +12,7 @@ function runReplay(...fileContents: string[]) {
   const directory = mkdtempSync(join(tmpdir(), 'bendline-replay-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
   const paths = fileContents.map((content, index) => {
-    const path = join(directory, `${index}.csv`);
+    const path = join(directory, `${index}.${content.startsWith('<') ? 'gpx' : 'csv'}`);
     writeFileSync(path, content);
     return path;
   });
@@ -55,4 +55,11 @@ test('a bad file fails the command with one line, and the other files are still 
     stderr: `${paths[0]}: line 1: expected the header ${HEADER}\n`,
   });
   expect(JSON.parse(stdout).points).toBe(2);
+});
+
+test('a GPX route prints its length as the distance', () => {
+  const { stdout } = runReplay(
+    '<gpx><rte><rtept lat="46" lon="11"/><rtept lat="46.001" lon="11"/></rte></gpx>',
+  );
+  expect(JSON.parse(stdout)).toMatchObject({ distanceM: 111.2, movingSeconds: 0 });
 });
