@@ -55,7 +55,7 @@ test('without background permission the ride records in the foreground, with a w
 }) => {
   await record.openAs(rider, { backgroundPermission: 'denied' });
   await record.startRide();
-  await expect(page.getByRole('alert')).toContainText('tracking stops when you lock the phone');
+  await expect(page.getByRole('alert')).toContainText('Keep Bendline on screen');
 
   await phone.travel({ distanceM: 300 });
   await expect(record.getStat('Distance')).toHaveAccessibleName('Distance: 0.3 km');
@@ -99,7 +99,7 @@ test('a denied camera is explained', async ({ record, rider, page }) => {
 
 test('a denied photo library is explained', async ({ record, rider, page }) => {
   await record.openAs(rider, { isLibraryDenied: true });
-  await record.recordRide(100);
+  await record.recordRide();
   await record.getButton('Add photos').click();
 
   await expect(page.getByRole('heading', { name: 'Photo library access is off' })).toBeVisible();

@@ -4,14 +4,15 @@ import { test } from '../support/record-page';
 test.beforeEach(async ({ record, rider, phone }) => {
   await record.openAs(rider);
   await record.startRide();
-  await phone.travel({ distanceM: 1200 });
+  await record.advanceClock(80);
+  await phone.travel({ distanceM: 1200, speedMps: 40 });
 });
 
 test('after a crash, Resume continues without measuring the gap', async ({ record, phone, page }) => {
   await record.relaunchAfterCrash();
   await page.getByRole('dialog').getByRole('button', { name: 'Resume' }).click();
   await record.getButton('Pause').waitFor();
-  await phone.travel({ distanceM: 300 });
+  await phone.travel({ distanceM: 360, speedMps: 40 });
 
   await expect(record.getStat('Distance')).toHaveAccessibleName('Distance: 1.5 km');
 });

@@ -26,7 +26,7 @@ test('a new rider signs in, records, saves and finds the ride after a restart', 
   await page.getByRole('heading', { name: 'Keep recording in your pocket' }).waitFor();
   await record.getButton('Continue').click();
   await record.getButton('Pause').waitFor();
-  await phone.travel({ distanceM: 1200 });
+  await phone.travel({ distanceM: 600 });
   await record.finishRide();
   await page.getByLabel('Title').fill('First outing');
   await record.getButton('Save').click();
@@ -41,11 +41,11 @@ test.describe('signed in', () => {
 
   test('acceptance check 5: Ride Detail pins a photo where it was taken', async ({ record, phone, page }) => {
     await record.startRide();
-    await phone.travel({ distanceM: 400 });
+    await phone.travel({ distanceM: 300 });
     const photoPosition = phone.position;
     await record.addPhotos('Photo', [await createJpeg()]);
     await page.getByText('Photo added').waitFor();
-    await phone.travel({ distanceM: 400, bearingDeg: 45 });
+    await phone.travel({ distanceM: 300, bearingDeg: 45 });
     await record.finishRide();
     await record.getButton('Save').click();
     await page.waitForURL('/ride/*');
@@ -59,7 +59,7 @@ test.describe('signed in', () => {
   });
 
   test('acceptance check 6: a 30-second ride cannot be posted, and says why', async ({ record, page }) => {
-    await record.recordRide(300);
+    await record.recordRide({ elapsedSeconds: 30 });
 
     await expect(record.getButton('Save & Post')).toBeDisabled();
     await expect(page.getByText("Rides under 200 m or 60 seconds can't be posted.")).toBeVisible();
@@ -123,7 +123,7 @@ test.describe('signed in', () => {
   });
 
   test('Discard deletes the ride only once confirmed', async ({ record, page }) => {
-    await record.recordRide(100);
+    await record.recordRide();
     await record.getButton('Discard').click();
     await record.getButton('Keep it').click();
     await expect(page.getByLabel('Title')).toBeVisible();

@@ -37,16 +37,21 @@ test('a ride from Start to Ride Summary', async ({ page, record, rider, phone })
   await captureScreen(page, 'record-ready');
 
   await record.startRide();
-  await rideFor(420);
+  await phone.setState({ isScreenLocked: true });
+  await rideFor(600);
+  await phone.setState({ isScreenLocked: false });
   await record.addPhotos('Photo', [await createLandscapeJpeg(0)]);
   await page.getByText('Photo added').waitFor();
-  await rideFor(30);
+  await rideFor(50);
   await page.getByText('Photo added').waitFor({ state: 'hidden' });
   await captureScreen(page, 'record');
 
   await record.getButton('Switch to heading up').click();
-  await rideFor(240);
+  await rideFor(30);
   await captureScreen(page, 'record-heading-up');
+
+  await record.getButton('Pause').click();
+  await captureScreen(page, 'record-hold-hint');
 
   await record.pauseRide();
   await captureScreen(page, 'record-paused');
@@ -72,6 +77,7 @@ test('warnings on a small phone', async ({ page, record, rider, phone }) => {
 
   await rideFor(40);
   await rideFor(6, 80);
+  await page.getByText('Weak GPS').waitFor();
   await captureScreen(page, 'record-small-weak-signal');
 
   await record.finishRide();

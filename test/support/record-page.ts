@@ -56,11 +56,18 @@ class RecordPage {
     await this.page.getByLabel('Title').waitFor();
   }
 
-  /** Records a ride at 10 m/s and ends on Ride Summary. */
-  async recordRide(distanceM = 800) {
+  /** Records 300 m in about `elapsedSeconds`, and ends on Ride Summary. */
+  async recordRide({ elapsedSeconds = 120 } = {}) {
     await this.startRide();
-    await this.phone.travel({ distanceM });
+    await this.advanceClock(elapsedSeconds - 15);
+    await this.phone.travel({ distanceM: 300, speedMps: 30 });
     await this.finishRide();
+  }
+
+  /** Lets time pass with no fixes. */
+  async advanceClock(seconds: number) {
+    const { clockOffsetMs } = await this.phone.getState();
+    await this.phone.setState({ clockOffsetMs: clockOffsetMs + seconds * 1000 });
   }
 
   /** Ends the background task, travels on unrecorded for five minutes, and launches the app again. */
@@ -81,12 +88,16 @@ class RecordPage {
 
   /** At a standstill, Pause and Finish need no hold. */
   private async stopMoving() {
-    await this.phone.standStill(3);
+    await this.phone.standStill(5);
     await expect(this.getStat('Speed')).toHaveAccessibleName(/Speed: (0|–) /);
   }
 }
 
 export const test = browserTest.extend<{ rider: TestRider; record: RecordPage }>({
   rider: async ({ backend }, provide) => provide(await createRider(backend)),
-  record: ({ page, phone }, provide) => provide(new RecordPage(page, phone)),
+  async record({ page, phone }, provide) {
+    // In a development bundle, expo-sqlite connects to Metro's inspector; tests run without Metro.
+    await page.routeWebSocket(/expo-dev-plugins/, () => undefined);
+    await provide(new RecordPage(page, phone));
+  },
 });

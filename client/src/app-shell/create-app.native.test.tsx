@@ -7,7 +7,7 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Platform } from 'react-native';
 import { createLocation, runLocationTask, setAppState } from '../../../test/support/native-device';
 import { INSTALL_MARKER_KEY, SESSION_SECRET_KEY } from '../features/auth/session-store';
-import { DEFAULT_ACCENT_HEX } from '../features/settings/settings-store';
+import { DEFAULT_ACCENT_HEX } from '../features/settings/accents';
 import { createNativeServices } from '../services/adapters/native-services';
 import { createApp } from './create-app';
 

@@ -4,9 +4,9 @@ import { createPhotoMarkers } from '../../../components/route/route-markers';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '../../../services/map';
 import { useTheme } from '../../../theme/theme-context';
 import { useLocalPhotos } from '../../rides/use-local-photos';
-import { useRecorderState } from '../recorder-context';
 import { createChunkConverter } from './chunk-lines';
 import { PositionArrow } from './PositionArrow';
+import { useVisibleState } from './use-visible-state';
 
 const FOLLOW_ZOOM = 15.5;
 const FREE_CAMERA: MapCamera = { kind: 'free' };
@@ -17,11 +17,11 @@ const POSITION_DOT = <PositionArrow hasHeading={false} />;
 function useLiveLines(): MapLine[] {
   const color = useTheme().colors.accentText;
   const convertChunk = useMemo(() => createChunkConverter(color), [color]);
-  return useRecorderState((state) => state.liveLine).map(convertChunk);
+  return useVisibleState((state) => state.liveLine).map(convertChunk);
 }
 
 function usePhotoMarkers(): MapMarker[] {
-  const photos = useLocalPhotos(useRecorderState((state) => state.ride?.photos) ?? []);
+  const photos = useLocalPhotos(useVisibleState((state) => state.ride?.photos) ?? []);
   return useMemo(() => createPhotoMarkers(photos), [photos]);
 }
 
@@ -36,8 +36,8 @@ interface LiveMapProps {
 export function LiveMap({ isFollowing, isHeadingUp, padding, onUserPan }: LiveMapProps) {
   const { MapView } = useServices();
   const { scheme } = useTheme();
-  const position = useRecorderState((state) => state.position);
-  const headingDeg = useRecorderState((state) => state.headingDeg);
+  const position = useVisibleState((state) => state.position);
+  const headingDeg = useVisibleState((state) => state.headingDeg);
   const lines = useLiveLines();
 
   const cameraHeadingDeg = isHeadingUp ? (headingDeg ?? 0) : 0;

@@ -11,15 +11,19 @@ import { LiveMap } from './LiveMap';
 /** The map extends this far under the rounded corners of the panel below it. */
 const PANEL_OVERLAP = 24;
 const MAP_BUTTON_SIZE = 64;
+/** Heading up, this share of the map's height is top padding, which shows more of the road ahead. */
+const LOOK_AHEAD_FRACTION = 0.4;
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 
-/** The live map with its camera buttons. `children` are stacked over its top edge. */
+/** The live map with its camera button. `children` are stacked over its top edge. */
 export function RecordMap({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
+  const [mapHeight, setMapHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
   const [isHeadingUp, setIsHeadingUp] = useState(false);
+  const topPadding = Math.max(overlayHeight, isHeadingUp ? mapHeight * LOOK_AHEAD_FRACTION : 0);
 
   function followPosition() {
     playHaptic('tap');
@@ -27,20 +31,32 @@ export function RecordMap({ children }: { children: ReactNode }) {
   }
 
   function toggleOrientation() {
+    playHaptic('tap');
     setIsHeadingUp(!isHeadingUp);
-    followPosition();
   }
 
   return (
-    <View className="flex-1" style={{ marginBottom: -PANEL_OVERLAP }}>
+    <View
+      className="flex-1"
+      style={{ marginBottom: -PANEL_OVERLAP }}
+      onLayout={(event) => setMapHeight(event.nativeEvent.layout.height)}
+    >
       <LiveMap
         isFollowing={isFollowing}
         isHeadingUp={isHeadingUp}
-        padding={{ top: overlayHeight, right: 0, bottom: PANEL_OVERLAP, left: 0 }}
+        padding={{ top: topPadding, right: 0, bottom: PANEL_OVERLAP, left: 0 }}
         onUserPan={() => setIsFollowing(false)}
       />
-      <View className="absolute bottom-10 right-4 gap-2">
-        {!isFollowing && (
+      <View className="absolute bottom-10 right-4">
+        {isFollowing ? (
+          <IconButton
+            icon={isHeadingUp ? Navigation2 : Compass}
+            label={isHeadingUp ? 'Switch to north up' : 'Switch to heading up'}
+            size={MAP_BUTTON_SIZE}
+            isFloating
+            onPress={toggleOrientation}
+          />
+        ) : (
           <IconButton
             icon={LocateFixed}
             label="Recentre"
@@ -50,13 +66,6 @@ export function RecordMap({ children }: { children: ReactNode }) {
             onPress={followPosition}
           />
         )}
-        <IconButton
-          icon={isHeadingUp ? Navigation2 : Compass}
-          label={isHeadingUp ? 'Switch to north up' : 'Switch to heading up'}
-          size={MAP_BUTTON_SIZE}
-          isFloating
-          onPress={toggleOrientation}
-        />
       </View>
       <View
         className="absolute inset-x-0 top-0 gap-2 px-4"

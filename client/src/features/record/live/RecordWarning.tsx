@@ -25,8 +25,7 @@ export function RecordWarning({ locationProblem }: { locationProblem: LocationPr
   return (
     <Banner
       tone="warning"
-      title="Keep Bendline on screen"
-      message="Without background location, tracking stops when you lock the phone."
+      message="Background location is off. Keep Bendline on screen to record."
       action={settingsAction}
     />
   );
