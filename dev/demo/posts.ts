@@ -23,7 +23,7 @@ export const DEMO_POSTS: DemoPost[] = [
   ],
   ['mara', 'Stopped by the lake for five minutes and stayed for forty.', 'sunset', ['lake', 'bike']],
   ['jonas_w', 'The strudel in {town} is worth the detour. So is the road.', 'autumn', ['meadow']],
-  ['niamh', 'My favourite practice loop. Every kind of corner, hardly any traffic.', 'noon', []],
+  ['niamh', 'My favourite practice road. Every kind of corner, hardly any traffic.', 'noon', []],
   ['luca_b', 'First run since the rebuild. Not a drop of oil on the floor.', 'golden', ['bike', 'forest']],
   ['aiko', 'First proper hairpins, and I only talked to myself in half of them.', 'noon', ['pass', 'road']],
   ['samir', 'Straight from the night shift to {pass}. Better than sleep.', 'dawn', ['road'], 'followers'],

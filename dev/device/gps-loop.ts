@@ -5,6 +5,7 @@ import type { GpsSimulator } from './gps-simulator';
 import { deliverFixBatch } from './simulated-location';
 
 const TICK_INTERVAL_MS = 200;
+const MAX_TICK_MS = 500;
 // Covers a hidden tab, whose timers run once a minute, but not a computer that was asleep.
 const MAX_BACKLOG_MS = 120_000;
 const APPROXIMATE_ACCURACY_M = 2000;
@@ -34,13 +35,24 @@ export function startGpsLoop(simulator: GpsSimulator) {
     return fixes;
   }
 
-  async function runTick() {
+  async function runTick(elapsedMs: number) {
     // Fast playback moves the device clock ahead, so that speeds and ride times stay realistic.
-    const extraMs = (getPlaybackRate() - 1) * TICK_INTERVAL_MS;
+    const extraMs = (getPlaybackRate() - 1) * Math.min(elapsedMs, MAX_TICK_MS);
     if (extraMs > 0)
       useDeviceState.setState(({ clockOffsetMs }) => ({ clockOffsetMs: clockOffsetMs + extraMs }));
     const fixes = collectDueFixes();
     if (fixes.length > 0) await deliverFixBatch(fixes);
+  }
+
+  // Each tick waits for the app to take its fixes, so a slow computer plays slower instead of queueing them.
+  async function runLoop() {
+    let lastTickMs = Date.now();
+    for (;;) {
+      await new Promise((resolve) => setTimeout(resolve, lastTickMs + TICK_INTERVAL_MS - Date.now()));
+      const elapsedMs = Date.now() - lastTickMs;
+      lastTickMs += elapsedMs;
+      await runTick(elapsedMs);
+    }
   }
 
   useDeviceState.subscribe(({ isRecording }, previous) => {
@@ -48,5 +60,5 @@ export function startGpsLoop(simulator: GpsSimulator) {
     if (isRecording) simulator.handleRecordingStart(getGuideLine());
     else simulator.stopRiding();
   });
-  setInterval(() => void runTick(), TICK_INTERVAL_MS);
+  void runLoop();
 }

@@ -7,6 +7,8 @@ import { createRideProfile, sampleProfile, type RideProfile } from '../demo/ride
 import { createDemoRoute } from '../demo/routes';
 import { MOTION_AT_START, simulateSecond, type BikeMotion, type RideControls } from './simulation';
 
+/** Demo routes that begin with a pass. The first is the default. */
+export const SIMULATOR_ROUTE_INDICES = [10, 7, 8, 5] as const;
 const SAME_POSITION_M = 100;
 
 type GpsSource = { kind: 'demo'; routeIndex: number } | { kind: 'line'; polyline: string };
@@ -22,7 +24,7 @@ interface SimulatorState extends RideControls {
 }
 
 const INITIAL_STATE: SimulatorState = {
-  source: { kind: 'demo', routeIndex: 0 },
+  source: { kind: 'demo', routeIndex: SIMULATOR_ROUTE_INDICES[0] },
   motion: MOTION_AT_START,
   isRiding: false,
   isInTunnel: false,

@@ -1,10 +1,19 @@
 import type { MapCamera } from '@bendline/client/src/services/map';
 import { createStore } from 'zustand';
 import { measureDistance } from '../region/plane';
-import { interpolateView, projectToScreen, resolveCamera, type View, type Viewport } from './view';
+import {
+  interpolateView,
+  measureViewShiftPx,
+  projectToScreen,
+  resolveCamera,
+  type View,
+  type Viewport,
+} from './view';
 
 const TRANSITION_MS = 350;
 const MAX_FOLLOW_MS = 1000;
+// Frames that would move the map less than this are skipped.
+const MIN_FRAME_SHIFT_PX = 0.5;
 
 interface CameraState {
   /** Null until the map has a size. */
@@ -24,10 +33,13 @@ export function createCameraController() {
 
   function animateView(from: View, to: View, durationMs: number, isFollowing: boolean) {
     const startMs = performance.now();
+    store.setState({ isFollowing });
     function renderFrame() {
       const progress = Math.min(1, (performance.now() - startMs) / Math.max(1, durationMs));
       const fraction = isFollowing ? progress : 1 - (1 - progress) ** 3;
-      store.setState({ view: interpolateView(from, to, fraction), isFollowing });
+      const view = interpolateView(from, to, fraction);
+      const shiftPx = measureViewShiftPx(store.getState().view ?? from, view);
+      if (progress === 1 || shiftPx >= MIN_FRAME_SHIFT_PX) store.setState({ view });
       if (progress < 1) frameId = requestAnimationFrame(renderFrame);
     }
     frameId = requestAnimationFrame(renderFrame);

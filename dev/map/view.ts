@@ -7,6 +7,7 @@ import {
   convertToPoint,
   createShape,
   interpolatePoint,
+  measureDistance,
   offsetPoint,
   WORLD_SIZE_M,
   type Box,
@@ -87,6 +88,12 @@ export function interpolateView(from: View, to: View, fraction: number): View {
     zoom: from.zoom + (to.zoom - from.zoom) * fraction,
     headingDeg: from.headingDeg + wrapDegrees(to.headingDeg - from.headingDeg) * fraction,
   };
+}
+
+/** How far the ground at the screen's top left corner moves between two views, in CSS pixels. */
+export function measureViewShiftPx(from: View, to: View): number {
+  const corner = { x: 0, y: 0 };
+  return measureDistance(corner, projectToScreen(to, unprojectFromScreen(from, corner)));
 }
 
 /** Moves the ground at `fromPixel` to `toPixel`, and zooms around it by `zoomDelta` levels. */

@@ -33,7 +33,7 @@ function useDeviceSwitch<Key extends keyof DeviceState>(
 }
 
 export function PhoneSection({ phone }: { phone: FramedPhone }) {
-  const { setState } = phone.deviceStore;
+  const setState = (changes: Partial<DeviceState>) => void phone.deviceStore.setState(changes);
   const controls = [
     {
       label: 'Lock the screen',

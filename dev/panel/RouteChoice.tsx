@@ -9,12 +9,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createDemoRoute } from '../demo/routes';
 import type { FramedPhone } from '../device/framed-phone';
+import { SIMULATOR_ROUTE_INDICES } from '../device/gps-simulator';
 import { ControlGrid, getSelectionClass } from './ControlGrid';
 
-const ROUTE_INDICES = [0, 7, 6, 5];
-
 function createRouteOptions() {
-  return ROUTE_INDICES.map((routeIndex) => {
+  return SIMULATOR_ROUTE_INDICES.map((routeIndex) => {
     const route = createDemoRoute(routeIndex);
     return { ...route, routeIndex, thumbnail: createThumbnailRoute([route.coordinates]) };
   });

@@ -24,7 +24,7 @@ export function createCorridor({ from, to }: TownLink, noise: NoiseFunction2D, r
     /** 0 at both towns, rising to 1 at `rampM` from them. */
     computeTaper: (alongM: number, rampM: number) =>
       clampValue(Math.min(alongM, lengthM - alongM) / rampM, 0, 1),
-    locatePoint(alongM: number, lateralM: number): Point {
+    locatePoint: (alongM: number, lateralM: number): Point => {
       const swingM = lengthM * 0.15 * sampleNoise(alongM, 6500) + 330 * sampleNoise(alongM, 2300);
       const curveM = Math.sin((Math.PI * alongM) / lengthM) * swingM;
       return offsetPoint(from.point, { x: alongM, y: curveM + lateralM }, angle);

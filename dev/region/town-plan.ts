@@ -43,7 +43,7 @@ function createStreetGrid(town: Town, random: Random) {
     computeRadius,
     isInside: (column: number, row: number) =>
       Math.hypot(column, row) < computeRadius(Math.atan2(row, column)),
-    locatePoint(column: number, row: number): Point {
+    locatePoint: (column: number, row: number): Point => {
       const x = column + 0.55 * Math.sin(row * 0.5 + phase) + 0.2 * Math.sin(column * 1.1);
       const y = row + 0.5 * Math.sin(column * 0.42 - phase) + 0.2 * Math.sin(row * 0.9);
       return offsetPoint(town.point, { x: x * BLOCK_SIZE_M, y: y * BLOCK_SIZE_M }, angle);

@@ -1,5 +1,4 @@
 import { smoothLine, type Point } from '../../region/plane';
-import { getCyclicItem } from '../../region/random';
 import type { Scene } from './backdrop';
 import { defineGradient, fillPath, formatPath, mixColors, repeatElement, strokePath } from './svg';
 
