@@ -118,8 +118,7 @@ test('an upload that fails three times succeeds on Retry', async ({
 
   await expect(page.getByText('Upload failed')).toBeVisible();
   expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('upload-createPhoto')]);
-  // In a development bundle the crash report opens an overlay that covers the list.
-  await getButton(page, 'Retry').press('Enter');
+  await getButton(page, 'Retry').click();
 
   await expect(page.getByText('Synced')).toBeVisible();
   expect((await rider.api.getRide({ params: { id } })).photos).toHaveLength(1);

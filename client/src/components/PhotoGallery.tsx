@@ -61,7 +61,11 @@ export function PhotoGallery({
             )}
           </View>
 
-          <View className="flex-1" onLayout={(event) => setPageSize(event.nativeEvent.layout)}>
+          <View
+            testID="photo-pager"
+            className="flex-1"
+            onLayout={(event) => setPageSize(event.nativeEvent.layout)}
+          >
             {pageSize && (
               <FlatList
                 ref={listRef}

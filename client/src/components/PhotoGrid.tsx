@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Photo } from './Photo';
 import { Touchable } from './Touchable';
@@ -6,12 +5,10 @@ import { Touchable } from './Touchable';
 interface PhotoGridProps {
   photos: readonly { id: string; url: string }[];
   onPhotoPress: (index: number) => void;
-  /** Fills one more cell after the photos, such as an Add button. */
-  trailingCell?: ReactNode;
 }
 
 /** Three square cells a row. It does not recycle, so use it for a bounded number of photos. */
-export function PhotoGrid({ photos, onPhotoPress, trailingCell }: PhotoGridProps) {
+export function PhotoGrid({ photos, onPhotoPress }: PhotoGridProps) {
   return (
     <View className="-m-1 flex-row flex-wrap">
       {photos.map((photo, index) => (
@@ -25,7 +22,6 @@ export function PhotoGrid({ photos, onPhotoPress, trailingCell }: PhotoGridProps
           </Touchable>
         </View>
       ))}
-      {trailingCell ? <View className="aspect-square w-1/3 p-1">{trailingCell}</View> : null}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../api/query-keys';
-import { addPublishedPost, invalidatePosts } from '../feed/post-cache';
+import { addPublishedPost, invalidatePosts, removePost } from '../feed/post-cache';
 import { rideQueryKeys } from '../rides/ride-query-keys';
 import type { JobResult } from './send-job';
 import type { UploadJob } from './upload-job';
@@ -14,11 +14,12 @@ export function invalidateRideQueries(queryClient: QueryClient, rideIds: readonl
 /** Refreshes what the server derives from rides: counts, badges, bike usage and posts. */
 export function invalidateServerQueries(queryClient: QueryClient, job: UploadJob, result: JobResult) {
   if (result.type === 'postPublished') return addPublishedPost(queryClient, result.post);
+  if (job.kind === 'deletePost') removePost(queryClient, job.targetId);
 
   for (const queryKey of [queryKeys.account, queryKeys.profiles, queryKeys.bikes(job.accountId)])
     void queryClient.invalidateQueries({ queryKey });
-  const isNewRecord = job.kind === 'createRide' || result.type === 'photoSaved';
-  if (isNewRecord) return;
+  // Only a delete changes a post that is already published.
+  if (result.type === 'rideSaved' || result.type === 'photoSaved') return;
   invalidatePosts(queryClient);
   void queryClient.invalidateQueries({ queryKey: queryKeys.riderPhotos(job.accountId) });
 }

@@ -11,24 +11,28 @@ const IDLE: UploadProgress = { rideId: null, fraction: 0 };
 
 export function createUploadProgress() {
   const state = createStore<UploadProgress>(() => IDLE);
-  let sentJobCount = 0;
+  let activeJob: { rideId: string; sentJobCount: number } | null = null;
 
   return {
     state,
 
     /** `queuedJobCount` includes the starting job. Returns the progress callback for its request. */
     startJob(rideId: string, queuedJobCount: number) {
-      sentJobCount = state.getState().rideId === rideId ? sentJobCount + 1 : 0;
+      const sentJobCount = activeJob?.rideId === rideId ? activeJob.sentJobCount + 1 : 0;
+      const job = { rideId, sentJobCount };
+      activeJob = job;
       const totalJobCount = sentJobCount + queuedJobCount;
       state.setState({ rideId, fraction: sentJobCount / totalJobCount });
 
       return (jobFraction: number) => {
         // axios throttles progress events, so one can arrive after its request has ended.
-        if (state.getState().rideId === rideId)
-          state.setState({ fraction: (sentJobCount + jobFraction) / totalJobCount });
+        if (activeJob === job) state.setState({ fraction: (sentJobCount + jobFraction) / totalJobCount });
       };
     },
 
-    resetProgress: () => state.setState(IDLE),
+    resetProgress() {
+      activeJob = null;
+      state.setState(IDLE);
+    },
   };
 }

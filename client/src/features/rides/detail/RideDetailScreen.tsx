@@ -22,7 +22,8 @@ function RideDetailSkeleton() {
 
 export function RideDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: ride, error, refetch } = useRide(id);
+  // Unlike `error`, `failureReason` is set after the first timeout, while the query still retries.
+  const { data: ride, failureReason: error, refetch } = useRide(id);
   const { data: listItem } = useRideListItem(id);
   const retryLoad = () => void refetch();
 

@@ -56,7 +56,8 @@ export function SpeedChart({ speedView: { samples, scale }, selectedIndex, onSel
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS does not map role="slider" to the trait that enables these actions.
+          accessibilityRole="adjustable"
           aria-label="Speed along the ride"
           aria-valuemin={0}
           aria-valuemax={samples.length - 1}

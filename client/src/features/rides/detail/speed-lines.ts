@@ -1,9 +1,10 @@
 import type { Coordinate } from '@bendline/core/geo/coordinate';
-import { simplifySegments } from '@bendline/core/geo/simplify';
+import { countPoints, simplifySegments } from '@bendline/core/geo/simplify';
 import type { MapLine } from '../../../services/map';
 import type { SpeedSection } from './speed-profile';
 
 const MAX_POINT_COUNT = 2000;
+const MAX_SIMPLIFIER_INPUT_COUNT = 4 * MAX_POINT_COUNT;
 
 /** Slowest first. A data scale, so it is the same for every theme and accent. */
 export const SPEED_COLORS = ['#2563eb', '#06b6d4', '#65c21a', '#f59e0b', '#e11d48'] as const;
@@ -38,9 +39,11 @@ function joinLines(lines: readonly ColoredLine[]): ColoredLine[] {
 
 /** The route coloured by speed, with at most MAX_POINT_COUNT points. */
 export function createSpeedLines(sections: readonly SpeedSection[], scale: SpeedScale): MapLine[] {
+  // Simplifying dominates the cost of opening a long ride, so its input is decimated first.
+  const stride = Math.ceil(countPoints(sections.map(({ points }) => points)) / MAX_SIMPLIFIER_INPUT_COUNT);
   const lines = joinLines(
     sections.map(({ points, speedMps }) => ({
-      coordinates: points,
+      coordinates: points.filter((_, index) => index % stride === 0 || index === points.length - 1),
       color: getSpeedColor(speedMps, scale),
     })),
   );
