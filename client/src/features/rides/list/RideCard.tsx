@@ -42,7 +42,7 @@ export function RideCard({ ride }: { ride: RideListItem }) {
           className="h-[100px] w-[100px] rounded-panel border border-border bg-page p-1.5"
         />
         <View className="flex-1 pr-1">
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {ride.title}
           </Text>
           <Text variant="caption" color="muted">
