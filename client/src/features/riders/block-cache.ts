@@ -1,25 +1,23 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { queryKeys } from '../../api/query-keys';
-import { invalidatePosts, removePostsByAuthor } from '../feed/post-cache';
-import { invalidateRelationship, removeCachedRider } from './rider-cache';
+import { removePostsByAuthor } from '../feed/post-cache';
+import { removeCachedRider } from './rider-cache';
 
-/** Resets rather than invalidates: a refetch that returns 404 would leave the previous data on screen. */
-function resetRiderQueries(queryClient: QueryClient, riderId: string) {
+/** A block changes the visible posts, comments, activity, lists and counts. */
+function reloadQueries(queryClient: QueryClient, riderId: string) {
   const riderKeys = [queryKeys.profile(riderId), queryKeys.bikes(riderId), queryKeys.riderPhotos(riderId)];
+  // Reset, because a refetch that returns 404 keeps the previous data.
   for (const queryKey of riderKeys) void queryClient.resetQueries({ queryKey });
+  void queryClient.invalidateQueries();
 }
 
 export function updateCacheAfterBlock(queryClient: QueryClient, riderId: string) {
   removeCachedRider(queryClient, queryKeys.riderLists, riderId);
   removePostsByAuthor(queryClient, riderId);
-  resetRiderQueries(queryClient, riderId);
-  invalidateRelationship(queryClient, riderId);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
+  reloadQueries(queryClient, riderId);
 }
 
 export function updateCacheAfterUnblock(queryClient: QueryClient, riderId: string) {
   removeCachedRider(queryClient, queryKeys.blocks, riderId);
-  invalidatePosts(queryClient);
-  resetRiderQueries(queryClient, riderId);
-  void queryClient.invalidateQueries({ queryKey: queryKeys.riderLists });
+  reloadQueries(queryClient, riderId);
 }

@@ -56,6 +56,17 @@ test('a list that loads during the request ends with the confirmed state', async
   expectCachedState(queryClient, true);
 });
 
+test('refetches that started before the tap do not undo it', async () => {
+  const queryClient = createQueryClient();
+  for (const { queryKey, state } of queryClient.getQueryCache().getAll())
+    void queryClient.prefetchQuery({ queryKey, queryFn: async () => state.data, staleTime: 0 });
+
+  await submitFollowChange(queryClient, FOLLOW, async () => {
+    await new Promise(setImmediate);
+    expectCachedState(queryClient, true);
+  });
+});
+
 test('an open list is not refetched, so its rows keep their order', async () => {
   const queryClient = createQueryClient();
   const queryFn = vi.fn();

@@ -1,7 +1,7 @@
 import type { Account, Profile, RiderListItem, RiderSummary } from '@bendline/core/schemas/user';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { updateCachedPages } from '../../api/paged-cache';
 import { queryKeys } from '../../api/query-keys';
+import { updateCachedData, updateCachedItems } from '../feed/cache-updates';
 
 function applyFollowState<Rider extends RiderListItem>(rider: Rider, isFollowing: boolean): Rider {
   if (rider.isFollowing === isFollowing) return rider;
@@ -10,16 +10,17 @@ function applyFollowState<Rider extends RiderListItem>(rider: Rider, isFollowing
 
 /** Idempotent: a cached copy that already has `isFollowing` keeps its follower count. */
 export function setCachedFollowState(queryClient: QueryClient, riderId: string, isFollowing: boolean) {
-  updateCachedPages<RiderListItem>(queryClient, queryKeys.riderLists, (riders) =>
+  updateCachedItems<RiderListItem>(queryClient, queryKeys.riderLists, (riders) =>
     riders.map((rider) => (rider.id === riderId ? applyFollowState(rider, isFollowing) : rider)),
   );
-  queryClient.setQueryData<Profile>(
-    queryKeys.profile(riderId),
-    (profile) => profile && applyFollowState(profile, isFollowing),
+  updateCachedData<Profile>(queryClient, queryKeys.profile(riderId), (profile) =>
+    applyFollowState(profile, isFollowing),
   );
 }
 
 export function adjustCachedFollowingCount(queryClient: QueryClient, delta: number) {
+  // A refetch in flight would overwrite the adjustment, and a rollback would then miscount.
+  void queryClient.cancelQueries({ queryKey: queryKeys.account });
   queryClient.setQueryData<Account>(
     queryKeys.account,
     (account) => account && { ...account, followingCount: Math.max(0, account.followingCount + delta) },
@@ -27,7 +28,7 @@ export function adjustCachedFollowingCount(queryClient: QueryClient, delta: numb
 }
 
 export function removeCachedRider(queryClient: QueryClient, listKey: QueryKey, riderId: string) {
-  updateCachedPages<RiderSummary>(queryClient, listKey, (riders) =>
+  updateCachedItems<RiderSummary>(queryClient, listKey, (riders) =>
     riders.filter((rider) => rider.id !== riderId),
   );
 }
@@ -37,6 +38,4 @@ export function invalidateRelationship(queryClient: QueryClient, riderId: string
   void queryClient.invalidateQueries({ queryKey: queryKeys.account });
   void queryClient.invalidateQueries({ queryKey: queryKeys.profile(riderId) });
   void queryClient.invalidateQueries({ queryKey: queryKeys.riderLists, refetchType: 'none' });
-  // A response in flight may predate the change.
-  void queryClient.refetchQueries({ queryKey: queryKeys.riderLists, fetchStatus: 'fetching' });
 }
