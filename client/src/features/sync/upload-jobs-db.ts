@@ -3,7 +3,7 @@ import type { Queryable } from '../../db/local-database';
 import type { RideKey } from '../rides/store/rides-db';
 import { DELETE_KINDS, type JobInput, type RetryState, type UploadJob } from './upload-job';
 
-export interface UnsentRide {
+interface UnsentRide {
   rideId: string;
   /** Null unless one of the ride's jobs has failed. */
   errorMessage: string | null;

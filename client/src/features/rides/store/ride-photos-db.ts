@@ -5,7 +5,7 @@ import type { RideKey } from './rides-db';
 
 type PhotoSource = { fileName: string; url: null } | { fileName: null; url: string };
 
-export type StoredPhoto = Omit<LocalPhoto, 'fileName'> & PhotoSource;
+type StoredPhoto = Omit<LocalPhoto, 'fileName'> & PhotoSource;
 
 /** Earliest first. */
 export function listPhotos(db: Queryable, { accountId, rideId }: RideKey) {
