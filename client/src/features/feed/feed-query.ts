@@ -20,7 +20,7 @@ export function createFeedQueryOptions(api: FeedApi, scope: FeedScope) {
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     refetchOnWindowFocus: (query) => canAutoRefetch(query.state.data),
-    refetchOnReconnect: (query) => canAutoRefetch(query.state.data),
+    refetchOnReconnect: (query) => (canAutoRefetch(query.state.data) ? 'always' : false),
     refetchOnMount: (query) => canAutoRefetch(query.state.data),
   });
 }
