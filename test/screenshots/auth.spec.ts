@@ -1,17 +1,42 @@
-import { expect, test } from '../support/browser-test';
+import { createAvatarJpeg } from '../../dev/demo/pictures';
+import { test } from '../support/browser-test';
 import { captureScreen } from '../support/capture-screen';
+import {
+  fillFields,
+  getButton,
+  getField,
+  pickLibraryImages,
+  requestSignInCode,
+} from '../support/page-actions';
+import { createRider } from '../support/test-rider';
 
-test('sign-in', async ({ page, backend }) => {
+const EMAIL = 'mara@bendline.test';
+
+test('sign-in and Profile Setup', async ({ page, phone, backend }) => {
   await page.goto('/');
-  await page.getByLabel('E-mail').waitFor();
+  await getField(page, 'E-mail').waitFor();
   await captureScreen(page, 'welcome');
 
-  await page.getByLabel('E-mail').fill('mara@bendline.test');
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('6-digit code').fill('123');
+  await phone.setState({ isOffline: true });
+  await getField(page, 'E-mail').fill(EMAIL);
+  await getButton(page, 'Send code').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'welcome-offline');
+
+  await phone.setState({ isOffline: false });
+  await requestSignInCode(page, EMAIL);
+  await getField(page, '6-digit code').fill('123');
   await captureScreen(page, 'sign-in-code');
 
-  await page.getByLabel('6-digit code').fill(backend.inbox.findLatestCode('mara@bendline.test'));
-  await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+  await getField(page, '6-digit code').fill(backend.inbox.findLatestCode(EMAIL));
+  await getButton(page, 'Start riding').waitFor();
   await captureScreen(page, 'profile-setup');
+
+  await createRider(backend, { handle: 'apex' });
+  await fillFields(page, { Name: 'Mara Keane', Handle: 'apex' });
+  await getButton(page, 'Add a photo').click();
+  await pickLibraryImages(page, [await createAvatarJpeg(0)]);
+  await getButton(page, 'Start riding').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'profile-setup-error');
 });
