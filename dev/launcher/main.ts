@@ -9,20 +9,10 @@ import { findFreePort } from './ports';
 
 const PREVIEW_PORT = 4600;
 const METRO_PORT = 8081;
-const PARENT_POLL_INTERVAL_MS = 300;
 
 function printAddresses(addresses: Record<string, string>) {
   const lines = Object.entries(addresses).map(([name, address]) => `  ${name.padEnd(9)}${address}`);
   console.log(['', 'Bendline is running. Press Ctrl-C to stop.', '', ...lines, ''].join('\n'));
-}
-
-function watchStopRequests(onStop: () => void) {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, onStop);
-  // npm runs the launcher through a shell, which ends on SIGTERM without forwarding it.
-  const parentPid = process.ppid;
-  setInterval(() => {
-    if (process.ppid !== parentPid) onStop();
-  }, PARENT_POLL_INTERVAL_MS);
 }
 
 async function runLauncher() {
@@ -34,7 +24,7 @@ async function runLauncher() {
   const metro = startMetro(isPhone ? createPhoneCommand(server.url) : PREVIEW_COMMAND, metroPort);
   // Metro is the only child process; everything else ends with this one.
   process.once('exit', metro.stopMetro);
-  watchStopRequests(metro.stopMetro);
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, metro.stopMetro);
   void metro.exited.then(([exitCode]) => process.exit(Number(exitCode)));
 
   if (!(await hasDemoData(server.parts))) console.log('Creating the demo community…');
