@@ -1,4 +1,5 @@
 import { expect } from '../support/browser-test';
+import { waitForMapTiles } from '../support/map-tiles';
 import { test } from '../support/record-page';
 
 const measureLine = (page) =>
@@ -15,7 +16,8 @@ test('the stand-in map draws its tiles, pans and zooms', async ({ page, phone, r
   await record.openAs(rider);
   await record.startRide();
   await phone.travel({ distanceM: 200 });
-  await page.locator('[data-missing-tile-count="0"]').waitFor();
+  await page.getByTestId('map').locator('canvas').waitFor();
+  await waitForMapTiles(page);
   // A first drag ends following, so that no camera animation moves the line.
   await dragMap(page, 10);
   await page.getByRole('button', { name: /recent/i }).waitFor();
