@@ -23,7 +23,13 @@ function RideBar({ rideState }: { rideState: RideState }) {
       className="min-h-16 flex-row items-center gap-2 border-t border-accentBorder bg-accent pl-4 pr-2"
     >
       <Icon icon={icon} color="onAccent" />
-      <Text variant="bodyStrong" color="onAccent" maxFontSizeMultiplier={1.2} className="flex-1">
+      <Text
+        variant="bodyStrong"
+        color="onAccent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        className="flex-1"
+      >
         {label}
       </Text>
       <Text variant="numeric" color="onAccent">

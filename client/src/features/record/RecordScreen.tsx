@@ -52,7 +52,7 @@ export function RecordScreen() {
     <Screen>
       <RecordMap>
         <View className="flex-row items-center justify-between gap-2">
-          <SignalPill isLocationAvailable={isLocationAvailable} />
+          <SignalPill isOnStandby={access?.foreground === 'undetermined'} />
           <BikePill bikeId={bikeId} onSelect={selectBike} />
         </View>
         <RecordWarning locationProblem={locationProblem} />

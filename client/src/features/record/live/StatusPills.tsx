@@ -17,6 +17,7 @@ import { useRecorderState, useRideState } from '../recorder-context';
 import { RIDE_STATE_LABELS } from '../ride-state-labels';
 
 const SIGNAL_LABELS = {
+  standby: { label: 'GPS standby', icon: Satellite, color: 'muted' },
   waiting: { label: 'Waiting for GPS', icon: Satellite, color: 'muted' },
   good: { label: 'GPS', icon: Signal, color: 'success' },
   weak: { label: 'Weak GPS', icon: SignalMedium, color: 'warning' },
@@ -43,15 +44,12 @@ function MapPill({ label, icon, color, trailing }: MapPillProps) {
   );
 }
 
-export function SignalPill({ isLocationAvailable }: { isLocationAvailable: boolean }) {
+/** `isOnStandby`: location permission has not been requested yet, so no fix is expected. */
+export function SignalPill({ isOnStandby }: { isOnStandby: boolean }) {
   const signal = useRecorderState((state) => state.signal);
   return (
     <View role="status" aria-live="polite">
-      {isLocationAvailable ? (
-        <MapPill {...SIGNAL_LABELS[signal]} />
-      ) : (
-        <MapPill label="GPS off" icon={LocateOff} color="muted" />
-      )}
+      <MapPill {...SIGNAL_LABELS[isOnStandby ? 'standby' : signal]} />
     </View>
   );
 }

@@ -33,6 +33,7 @@ export function useHoldGesture({ onTap, onHold }: { onTap: () => void; onHold: (
     },
     onPress: () => {
       if (!hasCompletedHold.current) onTap();
+      hasCompletedHold.current = false;
     },
   };
 

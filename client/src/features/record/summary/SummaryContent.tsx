@@ -48,7 +48,6 @@ export function SummaryContent({ ride, draft }: { ride: FinishedRide; draft: Sum
           control={control}
           name="note"
           label="Note"
-          placeholder="Roads, weather, who came along"
           hint="Only you can see this."
           characterLimit={LIMITS.rideNoteLength}
           multiline
