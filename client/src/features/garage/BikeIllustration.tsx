@@ -23,7 +23,7 @@ export function BikeIllustration() {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 180" preserveAspectRatio="xMidYMax slice">
       <Rect width={360} height={180} fill={skyColor} />
-      <Circle cx={62} cy={64} r={26} fill={colors.accent} />
+      <Circle cx={60} cy={42} r={20} fill={colors.accent} />
       {LANDSCAPE_PATHS.map((path, index) => (
         <Path key={path} d={path} fill={getLandscapeColor(index)} />
       ))}
