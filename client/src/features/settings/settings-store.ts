@@ -5,8 +5,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Units } from '../../format/measurements';
 import { DEFAULT_ACCENT_HEX } from './accents';
 
-export { DEFAULT_ACCENT_HEX };
-
 const REGIONS_WITH_ROAD_MILES = ['US', 'GB', 'LR', 'MM'];
 
 interface Settings {
