@@ -40,6 +40,10 @@ export const rideInputSchema = editableRideSchema.extend({
   segmentStarts: segmentStartsSchema.default([0]),
   timeStream: z.string().nullish(),
   speedStream: z.string().nullish(),
+  isImported: z
+    .boolean('isImported must be true or false.')
+    .optional()
+    .describe('If true, a ride whose track the caller has already saved is refused with 410.'),
 });
 export type RideInput = z.infer<typeof rideInputSchema>;
 

@@ -68,6 +68,14 @@ export async function findOwnRideListItem(db: Queryable, ownerId: string, rideId
   return ride;
 }
 
+/** Both bounds are inclusive. */
+export function listRidesStartedBetween(db: Queryable, ownerId: string, earliest: Date, latest: Date) {
+  return db.query<RideListItem>(
+    `SELECT ${LIST_ITEM_COLUMNS} FROM rides WHERE owner_id = $1 AND started_at BETWEEN $2 AND $3`,
+    [ownerId, earliest, latest],
+  );
+}
+
 export async function listOwnRides(
   db: Queryable,
   ownerId: string,

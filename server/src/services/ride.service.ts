@@ -1,5 +1,6 @@
 import type { Ride, RideInput, RideListItem, RideUpdate } from '@bendline/core/schemas/ride';
-import { createFieldError, createNotFoundError } from '../api-error';
+import { isSameTrack, MAX_START_DELAY_MS } from '@bendline/core/track/same-track';
+import { ApiError, createFieldError, createNotFoundError } from '../api-error';
 import { listBikeIds } from '../db/bike.db';
 import type { Queryable } from '../db/database';
 import { findOwnRidePhotos } from '../db/ride-photo.db';
@@ -17,6 +18,17 @@ import trackAnalysisTask from './track-analysis.task';
 
 async function findOwnBikeId(db: Queryable, ownerId: string, bikeId: string | null | undefined) {
   return bikeId && (await listBikeIds(db, ownerId)).includes(bikeId) ? bikeId : null;
+}
+
+/** Throws a 410 if the owner has saved this track under another id. A repeated id passes. */
+async function rejectDuplicateImport(db: Queryable, ownerId: string, input: RideInput, distanceM: number) {
+  if (await rideDb.findOwnRideListItem(db, ownerId, input.id)) return;
+  const startedAtMs = Date.parse(input.startedAt);
+  const earliestStart = new Date(startedAtMs - MAX_START_DELAY_MS);
+  const savedRides = await rideDb.listRidesStartedBetween(db, ownerId, earliestStart, new Date(startedAtMs));
+  if (savedRides.some((savedRide) => isSameTrack(savedRide, { startedAtMs, distanceM }))) {
+    throw new ApiError(410, 'duplicate_import', 'You already have this ride.');
+  }
 }
 
 export async function getRide({ database }: ServerParts, ownerId: string, rideId: string): Promise<Ride> {
@@ -40,6 +52,7 @@ export async function createRide(parts: ServerParts, ownerId: string, input: Rid
 
   await runWithAccountLock(parts.database, ownerId, async (transaction) => {
     await rejectDeletedId(transaction, ownerId, input.id, 'ride');
+    if (input.isImported) await rejectDuplicateImport(transaction, ownerId, input, track.distanceM);
     // The bike may have been deleted while the ride waited to upload, which must not lose the ride.
     const bikeId = await findOwnBikeId(transaction, ownerId, input.bikeId);
     await rideDb.insertRide(transaction, ownerId, { ...input, ...track, ...timing, bikeId });
