@@ -1,5 +1,4 @@
 import { codeRequestSchema } from '@bendline/core/schemas/auth';
-import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { useApi } from '../../app-shell/runtime-context';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { Text } from '../../components/Text';
 import { useLegalPages } from './use-legal-pages';
@@ -19,7 +19,10 @@ interface EmailFormProps {
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   const api = useApi();
   const legalPages = useLegalPages();
-  const form = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { email: initialEmail } });
+  const form = useForm({
+    resolver: createSchemaResolver(codeRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
   const submitEmail = createSubmitHandler(form, async (body) => {
     await api.requestSignInCode({ body });
     onCodeSent(body.email);

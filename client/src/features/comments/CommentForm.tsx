@@ -1,6 +1,5 @@
 import { LIMITS } from '@bendline/core/limits';
 import { commentInputSchema, type CommentInput } from '@bendline/core/schemas/comment';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import Send from 'lucide-react-native/icons/send-horizontal';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 import { useRuntime } from '../../app-shell/runtime-context';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen';
@@ -26,7 +26,7 @@ interface CommentFormProps {
 
 export function CommentForm({ postId, onSent }: CommentFormProps) {
   const { api, queryClient } = useRuntime();
-  const form = useForm({ resolver: zodResolver(commentFormSchema), defaultValues: { text: '' } });
+  const form = useForm({ resolver: createSchemaResolver(commentFormSchema), defaultValues: { text: '' } });
   const isEmpty = useWatch({ control: form.control, name: 'text' }).trim() === '';
   const mutation = useMutation({
     mutationFn: (body: CommentInput) => api.createComment({ params: { id: postId }, body }),

@@ -1,6 +1,5 @@
 import { LIMITS } from '@bendline/core/limits';
 import { postInputSchema } from '@bendline/core/schemas/post';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { useDiscardGuard } from '../../components/form/use-discard-guard';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
@@ -18,7 +18,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useViewerId } from '../auth/session-context';
 import type { RideDetail } from '../rides/use-ride';
-import { saveLastVisibility, useLastVisibility } from './last-visibility';
+import { saveLastVisibility, useLastVisibility } from '../settings/settings-store';
 import { PhotoSelector } from './PhotoSelector';
 import { PostPreviewCard } from './PostPreviewCard';
 import { VisibilityPicker } from './VisibilityPicker';
@@ -32,7 +32,7 @@ export function ComposerForm({ ride }: { ride: RideDetail }) {
   const lastVisibility = useLastVisibility(viewerId);
   const [postId] = useState(randomUUID);
   const form = useForm({
-    resolver: zodResolver(composerSchema),
+    resolver: createSchemaResolver(composerSchema),
     // `values` rather than `defaultValues`, because lastVisibility loads from storage asynchronously.
     values: {
       id: postId,

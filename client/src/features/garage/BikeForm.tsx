@@ -1,10 +1,10 @@
 import { LIMITS } from '@bendline/core/limits';
 import type { Bike } from '@bendline/core/schemas/bike';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { useCloseEditor } from '../../components/form/use-close-editor';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
@@ -19,7 +19,10 @@ import { useSaveBike } from './use-save-bike';
 
 /** Edits `bike`, or adds a bike if it is omitted. */
 export function BikeForm({ bike }: { bike?: Bike }) {
-  const form = useForm({ resolver: zodResolver(bikeFormSchema), defaultValues: createBikeFormValues(bike) });
+  const form = useForm({
+    resolver: createSchemaResolver(bikeFormSchema),
+    defaultValues: createBikeFormValues(bike),
+  });
   const { isDirty, isSubmitting } = form.formState;
   const uploads = useImageUploads(bike?.images ?? []);
   const sources = useImageSources(LIMITS.imagesPerBike - uploads.images.length, uploads.addImages);

@@ -1,6 +1,5 @@
 import { LIMITS } from '@bendline/core/limits';
 import { reportInputSchema, type ReportInput } from '@bendline/core/schemas/report';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
@@ -12,6 +11,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { useDiscardGuard } from '../../components/form/use-discard-guard';
 import { Header } from '../../components/Header';
@@ -34,7 +34,7 @@ function ReportForm({ target }: { target: ReportTarget }) {
   const { communityRules } = useLegalPages();
   const noun = TARGET_NOUNS[target.targetType];
   const form = useForm({
-    resolver: zodResolver(reportInputSchema),
+    resolver: createSchemaResolver(reportInputSchema),
     defaultValues: { ...target, id: randomUUID(), details: '' },
   });
   const reason = useController({ control: form.control, name: 'reason' });

@@ -1,9 +1,9 @@
 import type { Account, ProfileUpdate } from '@bendline/core/schemas/user';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { queryKeys } from '../../api/query-keys';
 import { useRuntime } from '../../app-shell/runtime-context';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { useImageSources } from '../images/use-image-sources';
 import { useImageUploads } from '../images/use-image-uploads';
 import { createProfileFormValues, profileFormSchema } from './profile-form-schema';
@@ -14,7 +14,7 @@ export type ProfileForm = ReturnType<typeof useProfileForm>;
 export function useProfileForm(account?: Account) {
   const { api, queryClient } = useRuntime();
   const form = useForm({
-    resolver: zodResolver(profileFormSchema),
+    resolver: createSchemaResolver(profileFormSchema),
     defaultValues: createProfileFormValues(account),
   });
   const uploads = useImageUploads(

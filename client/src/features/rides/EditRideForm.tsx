@@ -1,12 +1,12 @@
 import { LIMITS } from '@bendline/core/limits';
 import { rideUpdateSchema, type RideListItem } from '@bendline/core/schemas/ride';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { navigateBack } from '../../app-shell/navigation';
 import { useRuntime } from '../../app-shell/runtime-context';
 import { Button } from '../../components/Button';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
+import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { useDiscardGuard } from '../../components/form/use-discard-guard';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
@@ -17,7 +17,7 @@ export function EditRideForm({ ride }: { ride: RideListItem }) {
   const { rideStore } = useRuntime();
   const accountId = useViewerId();
   const form = useForm({
-    resolver: zodResolver(rideUpdateSchema),
+    resolver: createSchemaResolver(rideUpdateSchema),
     defaultValues: { title: ride.title, note: ride.note ?? '', bikeId: ride.bikeId },
   });
   const { dirtyFields, isDirty, isSubmitting } = form.formState;

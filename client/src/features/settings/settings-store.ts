@@ -1,3 +1,4 @@
+import type { Visibility } from '@bendline/core/schemas/post';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
@@ -15,6 +16,8 @@ interface Settings {
   defaultBikeIds: Record<string, string>;
   /** The badges that need no celebration, by user id. Absent until the account first loads on this phone. */
   seenBadgeCodes: Record<string, string[]>;
+  /** The visibility of the latest post, by user id. */
+  lastVisibilities: Record<string, Visibility>;
 }
 
 function createDefaultSettings(): Settings {
@@ -25,6 +28,7 @@ function createDefaultSettings(): Settings {
     units: usesMiles ? 'imperial' : 'metric',
     defaultBikeIds: {},
     seenBadgeCodes: {},
+    lastVisibilities: {},
   };
 }
 
@@ -63,9 +67,20 @@ export function markBadgesSeen(userId: string, codes: string[]) {
   }));
 }
 
+export function useLastVisibility(userId: string): Visibility {
+  return useSettings((settings) => settings.lastVisibilities[userId] ?? 'public');
+}
+
+export function saveLastVisibility(userId: string, visibility: Visibility) {
+  useSettings.setState(({ lastVisibilities }) => ({
+    lastVisibilities: { ...lastVisibilities, [userId]: visibility },
+  }));
+}
+
 export function deleteAccountSettings(userId: string) {
-  useSettings.setState(({ defaultBikeIds, seenBadgeCodes }) => ({
+  useSettings.setState(({ defaultBikeIds, seenBadgeCodes, lastVisibilities }) => ({
     defaultBikeIds: omitAccount(defaultBikeIds, userId),
     seenBadgeCodes: omitAccount(seenBadgeCodes, userId),
+    lastVisibilities: omitAccount(lastVisibilities, userId),
   }));
 }

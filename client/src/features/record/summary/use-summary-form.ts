@@ -1,12 +1,12 @@
 import { rideInputSchema } from '@bendline/core/schemas/ride';
 import { isShortRide, SHORT_RIDE_MESSAGE } from '@bendline/core/track/short-ride';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { navigateBack } from '../../../app-shell/navigation';
 import { useRuntime } from '../../../app-shell/runtime-context';
 import { requestConfirmation } from '../../../components/confirmation';
+import { createSchemaResolver } from '../../../components/form/schema-resolver';
 import { playHaptic } from '../../../components/haptics';
 import { useViewerId } from '../../auth/session-context';
 import type { FinishedRide } from '../../rides/finished-ride';
@@ -44,7 +44,7 @@ export function useSummaryForm(ride: FinishedRide, draft: SummaryDraft | null) {
   const [pendingAction, setPendingAction] = useState<SummaryAction | null>(null);
   const isShort = isShortRide({ distanceM: ride.stats.distanceM, elapsedSeconds: ride.elapsedSeconds });
   const form = useForm({
-    resolver: zodResolver(summarySchema),
+    resolver: createSchemaResolver(summarySchema),
     defaultValues: draft ?? { title: suggestRideTitle(ride.startedAtMs), note: '' },
   });
 
