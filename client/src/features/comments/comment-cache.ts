@@ -1,8 +1,8 @@
 import type { PostComment } from '@bendline/core/schemas/comment';
 import type { Page } from '@bendline/core/schemas/common';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { updateCachedData, updateCachedItems } from '../../api/cache-updates';
 import { queryKeys } from '../../api/query-keys';
-import { updateCachedData, updateCachedItems } from '../feed/cache-updates';
 import { setCommentCount, type CachedPost } from '../feed/post-cache';
 
 type CommentPages = InfiniteData<Page<PostComment>>;

@@ -1,8 +1,8 @@
 import type { Page } from '@bendline/core/schemas/common';
 import { postCardSchema, type Post, type PostCard } from '@bendline/core/schemas/post';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { updateCachedData, updateCachedItems } from '../../api/cache-updates';
 import { queryKeys } from '../../api/query-keys';
-import { updateCachedData, updateCachedItems } from './cache-updates';
 
 /** The data of `queryKeys.post`. Null marks a post that is deleted or not visible to the viewer. */
 export type CachedPost = Post | null;

@@ -1,7 +1,7 @@
 import type { Account, Profile, RiderListItem, RiderSummary } from '@bendline/core/schemas/user';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { updateCachedData, updateCachedItems } from '../../api/cache-updates';
 import { queryKeys } from '../../api/query-keys';
-import { updateCachedData, updateCachedItems } from '../feed/cache-updates';
 
 function applyFollowState<Rider extends RiderListItem>(rider: Rider, isFollowing: boolean): Rider {
   if (rider.isFollowing === isFollowing) return rider;
