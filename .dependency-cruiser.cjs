@@ -1,4 +1,4 @@
-const TEST_FILE = '\\.test\\.tsx?$';
+const TEST_FILE = '\\.test\\.tsx?$|^client/test/';
 
 function forbidImport(name, fromPath, toPath) {
   return { name, severity: 'error', from: { path: fromPath, pathNot: TEST_FILE }, to: { path: toPath } };

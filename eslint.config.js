@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', '*.config.ts'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', '{,client/}test/**', '*.config.ts'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'dev/.data/', 'test-results/', 'client/{android,ios}/']),

@@ -2,7 +2,7 @@ import { computeDestination } from '@bendline/core/geo/bearing';
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createStore } from 'zustand';
-import { createLocation, runLocationTask, setAppState } from '../test/support/native-device';
+import { createLocation, runLocationTask, setAppState } from './test/native-device';
 import { createLocalDatabase } from './src/db/local-database';
 import { MIGRATIONS } from './src/db/migrations';
 import { createRecorder } from './src/features/record/engine/recorder';

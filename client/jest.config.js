@@ -18,7 +18,11 @@ function createProject(platform) {
     testMatch: ['<rootDir>/**/*.native.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/../test/support/native-setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/native-setup.ts'],
+    // Metro uses this entry; the package's CommonJS build throws under Jest.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
+    },
     clearMocks: true,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -28,7 +28,7 @@ async function runStatement(connectionString: string, sql: string) {
 }
 
 /** Runs `sql` in the maintenance database of the server that hosts `databaseUrl`. */
-export function runAdminStatement(databaseUrl: string, sql: string) {
+function runAdminStatement(databaseUrl: string, sql: string) {
   return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Platform } from 'react-native';
-import { createLocation, runLocationTask, setAppState } from '../../../test/support/native-device';
+import { createLocation, runLocationTask, setAppState } from '../../test/native-device';
 import { INSTALL_MARKER_KEY, SESSION_SECRET_KEY } from '../features/auth/session-store';
 import { DEFAULT_ACCENT_HEX } from '../features/settings/accents';
 import { createNativeServices } from '../services/adapters/native-services';

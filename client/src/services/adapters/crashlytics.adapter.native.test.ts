@@ -1,4 +1,4 @@
-import { flushPromises } from '../../../../test/support/native-device';
+import { flushPromises } from '../../../test/native-device';
 import { createCrashlyticsReporter } from './crashlytics.adapter';
 
 const getCrashlytics = jest.fn(() => 'crashlytics-instance');

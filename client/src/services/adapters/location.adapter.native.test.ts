@@ -1,11 +1,6 @@
 import * as Location from 'expo-location';
 import { PermissionsAndroid, Platform } from 'react-native';
-import {
-  createLocation,
-  flushPromises,
-  runLocationTask,
-  setAppState,
-} from '../../../../test/support/native-device';
+import { createLocation, flushPromises, runLocationTask, setAppState } from '../../../test/native-device';
 import { createLocationService } from './location.adapter';
 
 const crashReporter = { reportError: jest.fn() };

@@ -16,7 +16,7 @@ jest.mock(
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-sqlite', () => {
-  const connection = jest.requireActual('./node-sqlite').openNodeSqlite();
+  const connection = jest.requireActual('../../test/support/node-sqlite').openNodeSqlite();
   return { openDatabaseAsync: async () => connection };
 });
 
