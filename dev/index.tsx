@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { createApp } from '@bendline/client/src/app-shell/create-app';
 import { registerRootComponent } from 'expo';
 import type { ComponentType } from 'react';
+import './browser.css';
 import { browserServices } from './device/browser-services';
 import { exposeDeviceControls } from './device/device-controls';
 import { useDeviceState } from './device/device-state';

@@ -106,3 +106,15 @@ test('scrolling 500 cards keeps the mounted cards and the persisted cache bounde
   expect(await page.getByRole('article', { includeHidden: true }).count()).toBeLessThanOrEqual(12);
   expect((await readPersistedQueries(page)).match(/Ride \d+\./g)).toHaveLength(60);
 });
+
+test('the feed keeps its scroll position under another screen', async ({ page, phone, backend }) => {
+  const rider = await createRider(backend);
+  await createNumberedPosts(backend, rider, 30);
+  await phone.openAs(rider);
+  await scrollFeedToPost(page, 'Ride 30.');
+
+  await page.getByRole('button', { name: 'Activity' }).click();
+  await page.getByText('Nothing yet').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getPostCard(page, 'Ride 30.')).toBeInViewport();
+});

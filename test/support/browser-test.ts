@@ -31,7 +31,7 @@ export const test = baseTest.extend<Fixtures>({
   consoleProblems: [
     async ({ page }, provide) => {
       // A development bundle connects to Metro for hot reloading; tests run without Metro.
-      await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+      await page.routeWebSocket(/\/(hot|message|expo-dev-plugins)\b/, () => undefined);
       const problems: string[] = [];
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
       page.on('console', (message) => {

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { waitForMapTiles } from './map-tiles';
 
 const SETTLE_DELAY_MS = 600;
 
@@ -20,6 +21,7 @@ export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitForMapTiles(page);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
     expect.soft(await findSeriousViolations(page), `${name} (${colorScheme})`).toEqual([]);
   }

@@ -95,9 +95,5 @@ class RecordPage {
 
 export const test = browserTest.extend<{ rider: TestRider; record: RecordPage }>({
   rider: async ({ backend }, provide) => provide(await createRider(backend)),
-  async record({ page, phone }, provide) {
-    // In a development bundle, expo-sqlite connects to Metro's inspector; tests run without Metro.
-    await page.routeWebSocket(/expo-dev-plugins/, () => undefined);
-    await provide(new RecordPage(page, phone));
-  },
+  record: ({ page, phone }, provide) => provide(new RecordPage(page, phone)),
 });
