@@ -29,4 +29,6 @@ export const queryKeys = {
 
   rides: ['rides'],
   ride: (rideId: string) => ['rides', 'detail', rideId],
+  importedRides: ['rides', 'imported'],
+  importedRide: (startedAtMs: number, distanceM: number) => ['rides', 'imported', startedAtMs, distanceM],
 } as const;

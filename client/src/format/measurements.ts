@@ -11,6 +11,8 @@ const UNIT_SYSTEMS = {
   imperial: { metersPerUnit: 1609.344, distanceUnit: 'mi', speedUnit: 'mph' },
 };
 
+const METERS_PER_FOOT = 0.3048;
+
 const integerFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
@@ -28,6 +30,14 @@ export function formatDistance(distanceM: number, units: Units): Measurement {
   const { metersPerUnit, distanceUnit } = UNIT_SYSTEMS[units];
   const distance = distanceM / metersPerUnit;
   return { value: distance < 999.95 ? distance.toFixed(1) : formatInteger(distance), unit: distanceUnit };
+}
+
+/** Like `formatDistance`, but in metres or feet when close. */
+export function formatNearbyDistance(distanceM: number, units: Units): Measurement {
+  const [distance, unit] = units === 'metric' ? [distanceM, 'm'] : [distanceM / METERS_PER_FOOT, 'ft'];
+  return distance < 995
+    ? { value: String(Math.round(distance / 10) * 10), unit }
+    : formatDistance(distanceM, units);
 }
 
 /** An unknown speed is a dash. */

@@ -48,6 +48,8 @@ export type ThemeColors = (typeof BASE_COLORS)[ColorScheme] & {
   accentTint: string;
   /** Outline of an `accent` fill; it differs from the fill only when that would vanish on the page. */
   accentBorder: string;
+  /** The route being followed, under the accent-coloured live line. */
+  guide: string;
 };
 
 export type ColorRole = keyof ThemeColors;
@@ -60,6 +62,12 @@ function deriveReadableShade(accentHex: string, backgrounds: string[], scheme: C
   return shade.toHex();
 }
 
+/** Blue, or magenta when the accent is itself blue. */
+function selectGuideColor(accentHex: string): string {
+  const hueDeg = colord(accentHex).hue();
+  return hueDeg > 185 && hueDeg < 275 ? '#ec4899' : '#3b82f6';
+}
+
 export function createThemeColors(scheme: ColorScheme, accentHex: string): ThemeColors {
   const base = BASE_COLORS[scheme];
   const accent = colord(accentHex);
@@ -70,6 +78,7 @@ export function createThemeColors(scheme: ColorScheme, accentHex: string): Theme
     onAccent: accent.contrast('#000000') >= accent.contrast('#ffffff') ? '#000000' : '#ffffff',
     accentText: deriveReadableShade(accentHex, [base.page, base.card, accentTint], scheme),
     accentTint,
+    guide: selectGuideColor(accentHex),
     accentBorder: accent.contrast(base.card) < MIN_FILL_CONTRAST ? base.muted : accentHex,
   };
 }

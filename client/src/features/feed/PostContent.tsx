@@ -1,7 +1,8 @@
+import { decodePolyline } from '@bendline/core/geo/polyline';
 import type { Post } from '@bendline/core/schemas/post';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +12,7 @@ import { Pill } from '../../components/Pill';
 import { BendsPill } from '../../components/route/BendsPill';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../format/measurements';
+import { RideRouteButton } from '../routes/RideRouteButton';
 import { LikeButton } from './LikeButton';
 import { PostAuthor } from './PostAuthor';
 import { PostMap } from './PostMap';
@@ -19,6 +21,7 @@ import { PostStats } from './PostStats';
 /** Everything on Post Detail above the comments. */
 export function PostContent({ post }: { post: Post }) {
   const [galleryIndex, setGalleryIndex] = useState<number | null>(null);
+  const segments = useMemo(() => post.route.map(decodePolyline), [post.route]);
 
   return (
     <View className="gap-4 px-4 pb-2 pt-4">
@@ -34,6 +37,7 @@ export function PostContent({ post }: { post: Post }) {
               {post.hideEnds && <Pill icon={EyeOff} label="Start and finish hidden" />}
             </View>
           )}
+          <RideRouteButton title={`${post.author.displayName}'s route`} segments={segments} />
         </View>
       </Card>
       {post.photos.length > 0 && <PhotoGrid photos={post.photos} onPhotoPress={setGalleryIndex} />}

@@ -6,6 +6,7 @@ import { useServices } from '../../app-shell/runtime-context';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
 import { Screen, ScreenScrollView } from '../../components/Screen';
+import { RouteProgressCard } from '../routes/RouteProgressCard';
 import { RecordMap } from './live/RecordMap';
 import { RecordPanel } from './live/RecordPanel';
 import { RecordWarning } from './live/RecordWarning';
@@ -55,6 +56,7 @@ export function RecordScreen() {
           <SignalPill isOnStandby={access?.foreground === 'undetermined'} />
           <BikePill bikeId={bikeId} onSelect={selectBike} />
         </View>
+        <RouteProgressCard />
         <RecordWarning locationProblem={locationProblem} />
       </RecordMap>
       <RecordPanel bikeId={bikeId} />

@@ -24,4 +24,6 @@ export interface FinishedRide {
   stats: TrackStats;
   segments: Segments<TrackPoint>;
   photos: LocalPhoto[];
+  /** Lets the server refuse a track that another phone has already saved. */
+  isImported?: true;
 }

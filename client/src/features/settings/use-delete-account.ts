@@ -4,12 +4,14 @@ import { hasStatus } from '../../api/api-error';
 import { useRuntime } from '../../app-shell/runtime-context';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useRecorder } from '../record/recorder-context';
+import { useRouteFollower } from '../routes/route-follower-context';
 import { deleteAccountSettings } from './settings-store';
 
 /** A mutation of the account id. It deletes the account on the server, then its data on this phone. */
 export function useDeleteAccount() {
   const { api, services, sessionStore, rideStore } = useRuntime();
   const recorder = useRecorder();
+  const routeFollower = useRouteFollower();
   const attemptCount = useRef(0);
 
   async function deleteServerAccount() {
@@ -30,6 +32,7 @@ export function useDeleteAccount() {
     // The session goes first, so that no screen or upload writes the account's data again.
     await sessionStore.clearSession().catch(reportFailure);
     await recorder.deleteAccountData(accountId).catch(reportFailure);
+    await routeFollower.stopFollowing(accountId).catch(reportFailure);
     await rideStore.deleteAccountData(accountId).catch(reportFailure);
     deleteAccountSettings(accountId);
   }

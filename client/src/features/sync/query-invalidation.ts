@@ -7,7 +7,7 @@ import type { UploadJob } from './upload-job';
 
 /** Call after a change to the ride store. */
 export function invalidateRideQueries(queryClient: QueryClient, rideIds: readonly string[]) {
-  for (const queryKey of [rideQueryKeys.uploadQueue, ...rideIds.map(queryKeys.ride)])
+  for (const queryKey of [rideQueryKeys.uploadQueue, queryKeys.importedRides, ...rideIds.map(queryKeys.ride)])
     void queryClient.invalidateQueries({ queryKey });
 }
 

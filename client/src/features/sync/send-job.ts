@@ -30,14 +30,17 @@ function requireEchoedId<Reply extends { id: string }>(reply: Reply, expectedId:
   return reply;
 }
 
-async function sendRide(job: UploadJob, { api, storage, onUploadProgress }: SendContext): Promise<JobResult> {
+async function sendRide(
+  job: UploadJob & { kind: 'createRide' },
+  { api, storage, onUploadProgress }: SendContext,
+): Promise<JobResult> {
   const ride = await findRide(storage.database, job);
   const track = await findTrack(storage.database, job);
   if (!ride || !track) return { type: 'targetDeleted' };
 
   const { id, bikeId, title, note, startedAt, endedAt, movingSeconds, elapsedSeconds, maxSpeedMps } = ride;
   const fields = { id, bikeId, title, note, startedAt, endedAt, movingSeconds, elapsedSeconds, maxSpeedMps };
-  const reply = await api.createRide({ body: { ...fields, ...track }, onUploadProgress });
+  const reply = await api.createRide({ body: { ...fields, ...track, ...job.body }, onUploadProgress });
   return { type: 'rideSaved', ride: rideListItemSchema.parse(requireEchoedId(reply, id)) };
 }
 

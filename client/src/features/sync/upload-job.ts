@@ -1,12 +1,13 @@
 import type { PostInput } from '@bendline/core/schemas/post';
-import type { RideUpdate } from '@bendline/core/schemas/ride';
+import type { RideInput, RideUpdate } from '@bendline/core/schemas/ride';
 import type { RideKey } from '../rides/store/rides-db';
 
 export const DELETE_KINDS = ['deleteRide', 'deletePhoto', 'deletePost'] as const;
 
 /** `targetId` is the id of the ride, photo or post that `kind` names. */
 export type JobInput =
-  | { kind: 'createRide' | 'createPhoto' | (typeof DELETE_KINDS)[number]; targetId: string }
+  | { kind: 'createRide'; targetId: string; body: Pick<RideInput, 'isImported'> }
+  | { kind: 'createPhoto' | (typeof DELETE_KINDS)[number]; targetId: string }
   | { kind: 'updateRide'; targetId: string; body: RideUpdate }
   | { kind: 'createPost'; targetId: string; body: PostInput };
 

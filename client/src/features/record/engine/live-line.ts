@@ -3,8 +3,8 @@ import type { LineChunk } from './recorder-types';
 
 /** A fix freezes one chunk and thins at most two chunks' worth, so it hands the map under 200 points. */
 const CHUNK_POINT_COUNT = 60;
-/** With the growing chunk, the map holds under 5,000 points. */
-const MAX_FROZEN_POINT_COUNT = 4900;
+/** With the growing chunk and a followed route, the map holds under 5,000 points. */
+const MAX_FROZEN_POINT_COUNT = 3600;
 /** The road just behind the rider is on screen, so it keeps every point. */
 const FULL_DETAIL_CHUNK_COUNT = 10;
 /** A smaller chunk cannot be thinned, and is removed instead. That takes a thousand segments. */

@@ -4,6 +4,7 @@ import { createPhotoMarkers } from '../../../components/route/route-markers';
 import type { MapCamera, MapLine, MapMarker, MapPadding } from '../../../services/map';
 import { useTheme } from '../../../theme/theme-context';
 import { useLocalPhotos } from '../../rides/use-local-photos';
+import { useGuideOverlay } from '../../routes/use-guide-overlay';
 import { createChunkConverter } from './chunk-lines';
 import { PositionArrow } from './PositionArrow';
 import { useVisibleState } from './use-visible-state';
@@ -38,7 +39,8 @@ export function LiveMap({ isFollowing, isHeadingUp, padding, onUserPan }: LiveMa
   const { scheme } = useTheme();
   const position = useVisibleState((state) => state.position);
   const headingDeg = useVisibleState((state) => state.headingDeg);
-  const lines = useLiveLines();
+  const guide = useGuideOverlay();
+  const lines = [...guide.lines, ...useLiveLines()];
 
   const cameraHeadingDeg = isHeadingUp ? (headingDeg ?? 0) : 0;
   const camera = useMemo<MapCamera>(
@@ -49,7 +51,7 @@ export function LiveMap({ isFollowing, isHeadingUp, padding, onUserPan }: LiveMa
     [isFollowing, position, cameraHeadingDeg],
   );
 
-  const markers = [...usePhotoMarkers()];
+  const markers = [...guide.markers, ...usePhotoMarkers()];
   if (position)
     markers.push({
       id: 'position',

@@ -1,5 +1,7 @@
+import type { Segments } from '@bendline/core/geo/coordinate';
 import type { RideListItem } from '@bendline/core/schemas/ride';
 import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { navigateBack } from '../../../app-shell/navigation';
@@ -10,11 +12,24 @@ import { IconButton } from '../../../components/IconButton';
 import { showErrorToast, showToast } from '../../../components/toast';
 import { formatCount } from '../../../format/measurements';
 import { useViewerId } from '../../auth/session-context';
+import { useExportGpx } from '../../gpx/use-export-gpx';
+
+interface RideActionsProps {
+  ride: RideListItem;
+  /** Undefined until the track has loaded. */
+  segments?: Segments;
+}
 
 /** The header buttons of Ride Detail. */
-export function RideActions({ ride }: { ride: RideListItem }) {
+export function RideActions({ ride, segments = [] }: RideActionsProps) {
   const { rideStore } = useRuntime();
   const accountId = useViewerId();
+  const exportGpx = useExportGpx();
+  const exportAction = {
+    label: 'Export GPX',
+    icon: FileDown,
+    onPress: () => exportGpx({ ...ride, segments }),
+  };
 
   async function confirmAndDeleteRide() {
     const photos = ride.photoCount > 0 ? `, its ${formatCount(ride.photoCount, 'photo')}` : '';
@@ -42,6 +57,7 @@ export function RideActions({ ride }: { ride: RideListItem }) {
       <ActionMenu
         title="Ride options"
         actions={[
+          ...(segments.length > 0 ? [exportAction] : []),
           {
             label: 'Delete ride',
             icon: Trash,

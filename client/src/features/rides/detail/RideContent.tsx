@@ -9,6 +9,7 @@ import { ScreenFooter, ScreenScrollView } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { showErrorToast } from '../../../components/toast';
 import { useViewerId } from '../../auth/session-context';
+import { RideRouteButton } from '../../routes/RideRouteButton';
 import { RideStats } from '../RideStats';
 import type { RideDetail } from '../use-ride';
 import { RideHeading } from './RideHeading';
@@ -38,6 +39,7 @@ export function RideContent({ ride }: { ride: RideDetail }) {
         <RideHeading ride={ride} />
         <RideRouteCard ride={ride} onPhotoPress={setGalleryIndex} />
         <RideStats ride={ride} />
+        <RideRouteButton title={ride.title} segments={ride.segments} variant="secondary" />
         <RideNote note={ride.note} />
         <RidePhotos ride={ride} onPhotoPress={setGalleryIndex} />
       </ScreenScrollView>

@@ -37,7 +37,7 @@ export function RideDetailScreen() {
 
   return (
     <Screen>
-      <Header title="Ride">{listItem && <RideActions ride={listItem} />}</Header>
+      <Header title="Ride">{listItem && <RideActions ride={listItem} segments={ride?.segments} />}</Header>
       {renderBody()}
     </Screen>
   );

@@ -47,7 +47,7 @@ export async function saveRide(db: Queryable, accountId: string, ride: FinishedR
 
   await upsertRide(db, accountId, createListItem(accountId, ride));
   await insertTrack(db, key, encodeTrack(ride.segments, ride.startedAtMs));
-  await insertJob(db, key, { kind: 'createRide', targetId: ride.id });
+  await insertJob(db, key, { kind: 'createRide', targetId: ride.id, body: { isImported: ride.isImported } });
   for (const photo of ride.photos) await queuePhoto(db, key, photo);
   return true;
 }

@@ -1,0 +1,1 @@
+export { ImportGpxScreen as default } from '../../../src/features/gpx/ImportGpxScreen';
