@@ -1,13 +1,15 @@
 import { PAGE_SIZE } from '@bendline/core/limits';
 import type { FeedScope } from '@bendline/core/schemas/post';
 import type { Queryable } from './database';
-import { PAGE_ROW_LIMIT, parseTimeCursor } from './keyset';
-import { buildPostCardRowsSql } from './post-card-sql';
+import { buildJsonSql, buildObjectTextSql } from './json-sql';
+import { buildTimeCursorSql, PAGE_ROW_LIMIT, parseTimeCursor } from './keyset';
+import { buildPostCardSql } from './post-card-sql';
 
 // docs/feeds.md explains these queries. $1 is the token hash, and ($2, $3) is the cursor.
 const VIEWER_ID = 'session.user_id';
 const BEFORE_CURSOR = '(created_at, id) < ($2, $3)';
 const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
+const POST_KEY = 'author_id, created_at, id';
 const MIN_FOLLOWING_FOR_SCAN = 1000;
 
 const COMMUNITY_POSTS_SQL = `
@@ -19,8 +21,8 @@ const HAS_VISIBLE_AUTHOR = `(SELECT true FROM visible_riders(${VIEWER_ID}) AS ri
 
 // Reads at most one post per followed rider, so a scan that finds no full page at worst doubles the cost.
 const SCANNED_POSTS_SQL = `
-  SELECT id, created_at FROM (
-    SELECT id, created_at, author_id FROM posts WHERE ${BEFORE_CURSOR} ${NEWEST_FIRST}
+  SELECT ${POST_KEY} FROM (
+    SELECT ${POST_KEY} FROM posts WHERE ${BEFORE_CURSOR} ${NEWEST_FIRST}
     LIMIT (
       SELECT CASE WHEN following_count >= ${MIN_FOLLOWING_FOR_SCAN} THEN following_count ELSE 0 END
       FROM users WHERE id = ${VIEWER_ID}
@@ -33,7 +35,7 @@ const SCANNED_POSTS_SQL = `
 const LATEST_POSTS_SQL = `
   SELECT * FROM (
     SELECT post.* FROM follows, LATERAL (
-      SELECT id, created_at, author_id FROM posts
+      SELECT ${POST_KEY} FROM posts
       WHERE author_id = followee_id AND ${BEFORE_CURSOR} ${NEWEST_FIRST} LIMIT 1
     ) AS post
     WHERE follower_id = ${VIEWER_ID} ${NEWEST_FIRST}
@@ -47,31 +49,42 @@ const MERGED_POSTS_SQL = `
     SELECT CASE count(*) WHEN ${PAGE_ROW_LIMIT} THEN min(created_at) ELSE '-infinity' END FROM latest_posts
   )
   SELECT post.* FROM latest_posts, LATERAL (
-    SELECT id, created_at FROM posts
+    SELECT ${POST_KEY} FROM posts
     WHERE author_id = latest_posts.author_id AND ${BEFORE_CURSOR} AND created_at >= (TABLE oldest_needed)
     ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}
   ) AS post
   ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
 
+// Fetching by the whole key reuses the index pages that the merge has just read, unlike fetching by id.
 const FRIENDS_POSTS_SQL = `
   WITH scanned_posts AS (${SCANNED_POSTS_SQL}),
   is_scan_full AS (SELECT count(*) = ${PAGE_ROW_LIMIT} FROM scanned_posts),
   page_posts AS (
-    SELECT id FROM scanned_posts WHERE (TABLE is_scan_full)
+    SELECT * FROM scanned_posts WHERE (TABLE is_scan_full)
     UNION ALL
-    SELECT id FROM (${MERGED_POSTS_SQL}) AS merged_posts WHERE NOT (TABLE is_scan_full)
+    SELECT * FROM (${MERGED_POSTS_SQL}) AS merged_posts WHERE NOT (TABLE is_scan_full)
+    ${NEWEST_FIRST}
   )
   SELECT post.* FROM page_posts, LATERAL (
-    SELECT * FROM visible_posts(${VIEWER_ID}) WHERE id = page_posts.id LIMIT 1
-  ) AS post`;
+    SELECT * FROM visible_posts(${VIEWER_ID})
+    WHERE (${POST_KEY}) = (page_posts.author_id, page_posts.created_at, page_posts.id) LIMIT 1
+  ) AS post
+  ORDER BY page_posts.created_at DESC, page_posts.id DESC`;
 
+const CARDS_SQL = `(array_agg(${buildPostCardSql(VIEWER_ID)}))[1:${PAGE_SIZE}]`;
+const NEXT_CURSOR_SQL = buildTimeCursorSql(
+  `(array_agg(post.created_at))[${PAGE_SIZE}]`,
+  `(array_agg(post.id))[${PAGE_SIZE}]`,
+);
+
+const PAGE_SQL = buildObjectTextSql({
+  items: `concat('[', array_to_string(${CARDS_SQL}, ','), ']')`,
+  nextCursor: buildJsonSql(`CASE WHEN count(*) > ${PAGE_SIZE} THEN ${NEXT_CURSOR_SQL} END`),
+});
+
+/** `postsSql` selects up to PAGE_ROW_LIMIT posts, newest first. */
 function buildFeedSql(postsSql: string): string {
-  return `SELECT row_to_json(page)::text AS "pageJson"
-    FROM find_session($1) AS session, LATERAL (
-      SELECT coalesce((array_agg(item))[1:${PAGE_SIZE}], '{}') AS items,
-        CASE WHEN count(*) > ${PAGE_SIZE} THEN (array_agg(cursor))[${PAGE_SIZE}] END AS "nextCursor"
-      FROM (${buildPostCardRowsSql(postsSql, VIEWER_ID)}) AS card_rows
-    ) AS page`;
+  return `SELECT (SELECT ${PAGE_SQL} FROM (${postsSql}) AS post) AS "pageJson" FROM find_session($1) AS session`;
 }
 
 const FEED_SQL: Record<FeedScope, string> = {

@@ -1,30 +1,32 @@
-import { buildImageUrlSql, buildObjectSql, buildTimestampSql } from './json-sql';
-import { buildTimeCursorSql } from './keyset';
+import type { PostCard } from '@bendline/core/schemas/post';
+import {
+  buildImageUrlSql,
+  buildJsonSql,
+  buildObjectTextSql,
+  buildQuotedSql,
+  buildTimestampSql,
+} from './json-sql';
 import { buildRiderSummarySql } from './rider-sql';
 
-/** The select list of a `PostCard`, for a posts row aliased `post`. `viewerId` is a uuid expression. */
-export function buildPostCardColumns(viewerId: string): string {
-  return `post.id,
-    (SELECT ${buildRiderSummarySql('users')} FROM users WHERE users.id = post.author_id) AS author,
-    ${buildTimestampSql('post.created_at')} AS "createdAt",
-    post.caption,
-    post.visibility,
-    post.bike_name AS "bikeName",
-    post.thumbnail_route AS "thumbnailRoute",
-    post.distance_m AS "distanceM",
-    post.moving_seconds AS "movingSeconds",
-    ${buildObjectSql('post.bend_count AS count, post.bend_rating AS rating')} AS bends,
-    ${buildImageUrlSql('post.cover_image_id')} AS "photoUrl",
-    post.photo_count AS "photoCount",
-    post.like_count AS "likeCount",
-    post.comment_count AS "commentCount",
-    (SELECT true FROM likes WHERE user_id = ${viewerId} AND post_id = post.id) IS TRUE AS "isLiked"`;
-}
-
-/** Turns `postsSql`, which selects one page of posts, into `PageRow<PostCard>` rows, newest first. */
-export function buildPostCardRowsSql(postsSql: string, viewerId: string): string {
-  return `SELECT ${buildObjectSql(buildPostCardColumns(viewerId))} AS item,
-      ${buildTimeCursorSql('post.created_at', 'post.id')} AS cursor
-    FROM (${postsSql}) AS post
-    ORDER BY post.created_at DESC, post.id DESC`;
+/** A `PostCard` as JSON text, for a posts row aliased `post`. `viewerId` is a uuid expression. */
+export function buildPostCardSql(viewerId: string): string {
+  return buildObjectTextSql({
+    id: buildQuotedSql('post.id'),
+    author: `(SELECT ${buildRiderSummarySql('users')} FROM users WHERE users.id = post.author_id)`,
+    createdAt: buildQuotedSql(buildTimestampSql('post.created_at')),
+    caption: buildJsonSql('post.caption'),
+    visibility: buildQuotedSql('post.visibility'),
+    bikeName: buildJsonSql('post.bike_name'),
+    thumbnailRoute: 'post.thumbnail_route',
+    distanceM: 'post.distance_m',
+    movingSeconds: 'post.moving_seconds',
+    bends: buildObjectTextSql({ count: 'post.bend_count', rating: buildQuotedSql('post.bend_rating') }),
+    photoUrl: buildQuotedSql(buildImageUrlSql('post.cover_image_id')),
+    photoCount: 'post.photo_count',
+    likeCount: 'post.like_count',
+    commentCount: 'post.comment_count',
+    isLiked: buildJsonSql(
+      `(SELECT true FROM likes WHERE user_id = ${viewerId} AND post_id = post.id) IS TRUE`,
+    ),
+  } satisfies Record<keyof PostCard, string>);
 }

@@ -1,16 +1,20 @@
 import type { PublicView } from '@bendline/core/privacy/public-view';
-import type { Post, PostInput } from '@bendline/core/schemas/post';
+import type { Post, PostCard, PostInput } from '@bendline/core/schemas/post';
 import type { Queryable } from './database';
 import { buildImageUrlSql, buildObjectSql } from './json-sql';
-import { buildPostCardColumns } from './post-card-sql';
+import { buildPostCardSql } from './post-card-sql';
 
 const POST_PHOTO_SQL = buildObjectSql(
   `photo_id AS id, ${buildImageUrlSql('image_id')} AS url, width, height, lat, lng`,
 );
 
-export async function findVisiblePost(db: Queryable, viewerId: string, postId: string) {
-  const [post] = await db.query<Post>(
-    `SELECT ${buildPostCardColumns('$1')}, post.hide_ends AS "hideEnds",
+export async function findVisiblePost(
+  db: Queryable,
+  viewerId: string,
+  postId: string,
+): Promise<Post | undefined> {
+  const [row] = await db.query<Omit<Post, keyof PostCard> & { card: PostCard }>(
+    `SELECT ${buildPostCardSql('$1')}::json AS card, post.hide_ends AS "hideEnds",
        (SELECT to_json(route) FROM post_routes WHERE post_id = post.id) AS route,
        to_json(ARRAY(
          SELECT ${POST_PHOTO_SQL} FROM post_photos JOIN images ON images.id = image_id
@@ -19,7 +23,9 @@ export async function findVisiblePost(db: Queryable, viewerId: string, postId: s
      FROM visible_posts($1) AS post WHERE post.id = $2`,
     [viewerId, postId],
   );
-  return post;
+  if (!row) return undefined;
+  const { card, ...details } = row;
+  return { ...card, ...details };
 }
 
 /** Skips a photo that has been deleted since it was read. */
