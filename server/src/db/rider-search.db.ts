@@ -43,11 +43,15 @@ const SEARCH_SQL = `
     ORDER BY ${MOST_FOLLOWED_FIRST} LIMIT ${PAGE_ROW_LIMIT}
   ),
   indexed_matches AS MATERIALIZED (
-    SELECT id, follower_count FROM visible_riders($1)
+    SELECT user_id FROM rider_search
     WHERE (SELECT count(*) FROM popular_matches) < ${PAGE_ROW_LIMIT}
       AND list_ngrams(search_text, 2) || list_ngrams(search_text, 3)
         @> (SELECT list_ngrams(text, least(length(text), 3)) FROM query)
-      AND ${CONTAINS_QUERY} AND handle <> (SELECT text FROM query)
+      AND ${CONTAINS_QUERY}
+  ),
+  indexed_riders AS MATERIALIZED (
+    SELECT id, follower_count FROM visible_riders($1)
+    WHERE id = ANY (ARRAY(TABLE indexed_matches)) AND handle <> (SELECT text FROM query)
   )
   SELECT ${PAGE_COLUMNS} FROM visible_riders($1) AS rider
   WHERE id = ANY (ARRAY(
@@ -55,7 +59,7 @@ const SEARCH_SQL = `
     UNION ALL
     SELECT id FROM popular_matches
     UNION ALL
-    (SELECT id FROM indexed_matches WHERE ${AFTER_CURSOR} ORDER BY ${MOST_FOLLOWED_FIRST} LIMIT ${PAGE_ROW_LIMIT})
+    (SELECT id FROM indexed_riders WHERE ${AFTER_CURSOR} ORDER BY ${MOST_FOLLOWED_FIRST} LIMIT ${PAGE_ROW_LIMIT})
   ))
   ORDER BY handle = (SELECT text FROM query) DESC, ${MOST_FOLLOWED_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
 
