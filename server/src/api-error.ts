@@ -18,3 +18,7 @@ export function createNotFoundError(resourceName: string): ApiError {
 export function createFieldError(field: string, message: string): ApiError {
   return new ApiError(400, 'invalid_input', message, { [field]: message });
 }
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'Please sign in again.');
+}

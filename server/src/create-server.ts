@@ -15,9 +15,11 @@ export function createServer(parts: ServerParts): Express {
   app.use(createRequestLogger(parts.logger), strictTransportSecurity(), xContentTypeOptions());
 
   for (const route of allRoutes) {
-    app[route.endpoint.method](route.endpoint.path, (request, response) =>
-      route.handleRequest(parts, request, response),
-    );
+    app[route.endpoint.method](route.endpoint.path, (request, response) => {
+      // A phone's HTTP cache would otherwise keep tokens and routes on disk after sign-out.
+      response.setHeader('Cache-Control', 'no-store');
+      return route.handleRequest(parts, request, response);
+    });
   }
 
   // The remaining security headers affect only HTML. Upgrading requests would break forms served without TLS.

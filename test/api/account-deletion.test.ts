@@ -1,12 +1,11 @@
 import { hash, randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { createNewAccount } from '../support/new-account';
 import { startSharedBackend } from '../support/shared-backend';
 import { dumpTables, listMediaFiles } from '../support/stored-data';
 import { createBike } from '../support/test-bikes';
 import { uploadImage } from '../support/test-images';
 import { blockRider, createComment, createPost, followRider } from '../support/test-posts';
-import { createRider, type TestRider } from '../support/test-rider';
+import { createNewAccount, createRider, type TestRider } from '../support/test-rider';
 import { addRidePhoto, createRide } from '../support/test-rides';
 
 const backend = await startSharedBackend();

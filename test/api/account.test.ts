@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { createNewAccount } from '../support/new-account';
 import { startSharedBackend } from '../support/shared-backend';
 import { listMediaFiles } from '../support/stored-data';
 import { createBike } from '../support/test-bikes';
 import { uploadImage } from '../support/test-images';
 import { blockRider, followRider } from '../support/test-posts';
-import { createRider } from '../support/test-rider';
+import { createNewAccount, createRider } from '../support/test-rider';
 import { createRide } from '../support/test-rides';
 
 const backend = await startSharedBackend();
@@ -132,4 +131,9 @@ describe('rider visibility', () => {
     await hideRider(rider);
     expect(await listVisibleResources(rider)).toEqual([]);
   });
+});
+
+test('a JSON reply forbids HTTP caching', async () => {
+  const { api } = await createRider(backend);
+  expect((await api.sendRequest('getAccount')).headers.get('Cache-Control')).toBe('no-store');
 });

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
-import { createRiders } from '../support/test-community';
 import { blockRider, createComment, createPost, followRider, likePost } from '../support/test-posts';
+import { createRiders } from '../support/test-rider';
 
 const backend = await startSharedBackend();
 let author, actor, post, comment;

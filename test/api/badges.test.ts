@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
 import { uploadImage } from '../support/test-images';
 import { createRider, type TestRider } from '../support/test-rider';
@@ -30,4 +30,27 @@ test('a badge stays, with its time, after its ride is deleted', async () => {
   await rider.api.deleteRide({ params: ride });
   await createRide(rider);
   expect((await rider.api.getAccount()).badges).toEqual(badges);
+});
+
+describe("a profile gives a badge's", () => {
+  async function createRiderWithBadge() {
+    const rider = await createRider(backend);
+    await backend.parts.database.query(
+      "INSERT INTO user_badges (user_id, code, earned_at) VALUES ($1, 'first_ride', '2026-06-06T17:42:10.500Z')",
+      [rider.id],
+    );
+    return rider;
+  }
+
+  test('exact time to its owner', async () => {
+    const { id, api } = await createRiderWithBadge();
+    const { badges } = await api.getProfile({ params: { id } });
+    expect(badges).toMatchObject([{ earnedAt: '2026-06-06T17:42:10.500Z' }]);
+  });
+
+  test('date alone to another rider', async () => {
+    const [{ id }, viewer] = [await createRiderWithBadge(), await createRider(backend)];
+    const { badges } = await viewer.api.getProfile({ params: { id } });
+    expect(badges).toMatchObject([{ earnedAt: '2026-06-06' }]);
+  });
 });

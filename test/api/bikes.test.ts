@@ -139,3 +139,10 @@ describe('DELETE /bikes/:id', () => {
     expect((await rider.api.sendRequest('getImage', { params: { id: image.id } })).status).toBe(200);
   });
 });
+
+test('a create returns 410 when the delete request arrived first', async () => {
+  const owner = await createRider(backend);
+  const id = randomUUID();
+  await owner.api.sendRequest('deleteBike', { params: { id } });
+  await expect(createBike(owner, { id })).rejects.toThrow('returned 410');
+});

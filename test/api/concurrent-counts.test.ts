@@ -3,8 +3,7 @@ import { expect, test } from 'vitest';
 import { createRandom } from '../support/generated-road';
 import { createGridLine } from '../support/local-grid';
 import { startSharedBackend } from '../support/shared-backend';
-import { createRiders } from '../support/test-community';
-import { createRider } from '../support/test-rider';
+import { createRider, createRiders } from '../support/test-rider';
 import { createRideInput } from '../support/test-rides';
 
 const OPERATION_COUNT = 10_000;

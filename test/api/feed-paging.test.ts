@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { readAllPages } from '../support/read-all-pages';
 import { startSharedBackend } from '../support/shared-backend';
-import { readAllPages } from '../support/test-community';
 import { createRider } from '../support/test-rider';
 import { createRide } from '../support/test-rides';
 

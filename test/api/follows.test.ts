@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createSession } from '@bendline/server/services/auth.service';
 import { describe, expect, test } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
-import { createTestApi } from '../support/test-api';
-import { createRiders } from '../support/test-community';
 import { createComment, createPost, followRider, likePost } from '../support/test-posts';
+import { createNewAccount, createRiders } from '../support/test-rider';
 
 const backend = await startSharedBackend();
 
@@ -76,8 +74,7 @@ test('the following list holds whom the rider follows', async () => {
 });
 
 describe('a rider without a profile', async () => {
-  const { token, userId } = await createSession(backend.parts, 'newcomer@bendline.test');
-  const newcomer = { id: userId, api: createTestApi(backend.url, token) };
+  const newcomer = await createNewAccount(backend);
   const [author] = await createRiders(backend, 1);
   const post = await createPost(author);
 

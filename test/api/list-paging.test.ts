@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { readAllPages } from '../support/read-all-pages';
 import { startSharedBackend } from '../support/shared-backend';
-import { createRiders, readAllPages } from '../support/test-community';
 import { uploadImage } from '../support/test-images';
 import { blockRider, createComment, createPost, followRider, likePost } from '../support/test-posts';
+import { createRiders } from '../support/test-rider';
 import { addRidePhoto, createRide } from '../support/test-rides';
 
 const ITEM_COUNT = 25;

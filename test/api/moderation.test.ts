@@ -3,12 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { runModerationCommand } from '@bendline/server/services/moderation.service';
 import { expect, test } from 'vitest';
-import { createNewAccount } from '../support/new-account';
-import { getServerVariables } from '../support/server-process';
 import { startSharedBackend } from '../support/shared-backend';
 import { listMediaFiles } from '../support/stored-data';
 import { createComment, createPost } from '../support/test-posts';
-import { createRider } from '../support/test-rider';
+import { createNewAccount, createRider } from '../support/test-rider';
 import { addRidePhoto, createRide } from '../support/test-rides';
 
 const backend = await startSharedBackend();
@@ -29,7 +27,7 @@ test('npm run moderate lists a report with the reported text', async () => {
   const comment = await createComment(author, (await createPost(reporter)).id, 'Buy tyres');
   await sendReport('comment', comment.id);
   const { stdout } = await promisify(execFile)('npm', ['run', '-s', 'moderate', '--', 'reports'], {
-    env: { ...process.env, ...getServerVariables(backend) },
+    env: { ...process.env, ...backend.variables },
   });
   expect(stdout).toContain(`comment ${comment.id}\n  Rider    ${author.handle}\n  Text     'Buy tyres'`);
 });

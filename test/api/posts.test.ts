@@ -37,6 +37,18 @@ describe('a repeated id', () => {
     expect(await getCreateStatus(input)).toBe(410);
   });
 
+  test('gives 410 when the delete request arrived first', async () => {
+    const input = { id: randomUUID(), rideId: (await createRide(rider)).id };
+    await rider.api.sendRequest('deletePost', { params: { id: input.id } });
+    expect(await getCreateStatus(input)).toBe(410);
+  });
+
+  test('returns the first result after a ride delete that named the post', async () => {
+    const post = await createPost(rider);
+    await rider.api.sendRequest('deleteRide', { params: { id: post.id } });
+    expect(await createPost(rider, { id: post.id })).toEqual(post);
+  });
+
   test('is refused to another rider', async () => {
     const { id } = await createPost(rider);
     expect(await getCreateStatus({ id, rideId: (await createRide(otherRider)).id }, otherRider)).toBe(404);
@@ -73,6 +85,15 @@ test('a caption stays text in the feed', async () => {
   const caption = `"}],\\ '); <b>Côte</b>\n🏍️`;
   await createPost(rider, { caption });
   expect((await otherRider.api.getFeed()).items[0].caption).toBe(caption);
+});
+
+test('names of authors and bikes stay text in the feed', async () => {
+  const name = '"},\\ 🏍️';
+  const author = await createRider(backend, { displayName: name });
+  const bike = await createBike(author, { nickname: name });
+  await createPost(author, { rideId: (await createRide(author, { bikeId: bike.id })).id });
+  const [card] = (await otherRider.api.getFeed()).items;
+  expect(card).toMatchObject({ author: { displayName: name }, bikeName: name });
 });
 
 describe('photos', () => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
-import { createRiders } from '../support/test-community';
 import { createComment, createPost, followRider, likePost } from '../support/test-posts';
+import { createRiders } from '../support/test-rider';
 
 const backend = await startSharedBackend();
 const [author, reader, otherReader] = await createRiders(backend, 3);

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { readAllPages } from '../support/read-all-pages';
 import { startSharedBackend } from '../support/shared-backend';
 import { createRider } from '../support/test-rider';
 
@@ -28,15 +29,8 @@ async function searchHandles(q: string) {
   return (await viewer.api.searchRiders({ query: { q } })).items.map((rider) => rider.handle);
 }
 
-async function readAllPages(q?: string) {
-  const riders = [];
-  let cursor: string | undefined;
-  do {
-    const page = await viewer.api.searchRiders({ query: { q, cursor } });
-    riders.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return riders;
+function readAllRiders(q?: string) {
+  return readAllPages((cursor) => viewer.api.searchRiders({ query: { q, cursor } }));
 }
 
 describe('search', () => {
@@ -60,6 +54,22 @@ describe('search', () => {
     expect(await searchHandles(query)).toEqual([]);
   });
 
+  test('follows a change of name', async () => {
+    const rider = await createRider(backend, { handle: 'renamed', displayName: 'Before' });
+    await rider.api.updateAccount({ body: { displayName: 'After' } });
+    expect([await searchHandles('before'), await searchHandles('after')]).toEqual([[], ['renamed']]);
+  });
+
+  test('counter updates do not grow the n-gram index', async () => {
+    const readIndexSizes = () =>
+      database.query(
+        "SELECT pg_relation_size(pg_class.oid) FROM pg_class JOIN pg_am ON pg_am.oid = relam WHERE amname = 'gin'",
+      );
+    const [initialSize] = await readIndexSizes();
+    await database.query('UPDATE users SET following_count = following_count + 1');
+    expect(await readIndexSizes()).toEqual([initialSize]);
+  });
+
   test('rejects a single character', async () => {
     await expect(searchHandles('a')).rejects.toThrow('at least 2 characters');
   });
@@ -69,7 +79,7 @@ describe('search', () => {
   });
 
   test('pages through every match once', async () => {
-    const handles = (await readAllPages('alp')).map((rider) => rider.handle);
+    const handles = (await readAllRiders('alp')).map((rider) => rider.handle);
     const expectedHandles = ['alp', ...Array.from({ length: 50 }, (_, index) => `crowd${(index + 1) * 40}`)];
     expect(handles.toSorted()).toEqual(expectedHandles.toSorted());
   });
@@ -77,7 +87,7 @@ describe('search', () => {
 
 describe('suggestions', () => {
   test('are ordered by follower count across pages', async () => {
-    const counts = (await readAllPages()).map((rider) => rider.followerCount);
+    const counts = (await readAllRiders()).map((rider) => rider.followerCount);
     expect(counts).toEqual(counts.toSorted((a, b) => b - a));
   });
 
@@ -85,6 +95,6 @@ describe('suggestions', () => {
     const others = await database.query<{ id: string }>('SELECT id FROM users WHERE id <> $1 ORDER BY id', [
       viewer.id,
     ]);
-    expect((await readAllPages()).map((rider) => rider.id).sort()).toEqual(others.map((rider) => rider.id));
+    expect((await readAllRiders()).map((rider) => rider.id).sort()).toEqual(others.map((rider) => rider.id));
   });
 });

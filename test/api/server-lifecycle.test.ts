@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { startServer } from '@bendline/server/start-server';
-import { describe, expect, test, vi } from 'vitest';
-import { getServerVariables, spawnListeningServer, spawnServer } from '../support/server-process';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { spawnServer, startServerProcess } from '../support/server-process';
 import { startSharedBackend } from '../support/shared-backend';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { createTestApi } from '../support/test-api';
@@ -11,14 +11,16 @@ import { createRider } from '../support/test-rider';
 import { addRidePhoto, createRide, createRideInput } from '../support/test-rides';
 
 const backend = await startSharedBackend();
-const variables = getServerVariables(backend);
+const { variables } = backend;
 const { settings, database } = backend.parts;
 
 describe('start', () => {
   test('a missing setting exits with one line that names it', async () => {
     const server = spawnServer({ ...variables, SMTP_URL: undefined });
-    expect(await server.exitCode).toBe(1);
-    expect(server.getOutput()).toBe('Bendline could not start: SMTP_URL is not set\n');
+    expect(await server.exit).toEqual({
+      exitCode: 1,
+      output: 'Bendline could not start: SMTP_URL is not set\n',
+    });
   });
 
   test('an unreachable database names DATABASE_URL', async () => {
@@ -47,7 +49,8 @@ describe('start', () => {
 });
 
 test('SIGTERM finishes a request in progress, then exits with 0', async () => {
-  const server = await spawnListeningServer(variables);
+  const server = await startServerProcess(variables);
+  onTestFinished(async () => void (await server.stopServer()));
   const { token } = await createRider(backend);
   const request = createRequest(`${server.url}/rides`, {
     method: 'POST',
@@ -55,16 +58,17 @@ test('SIGTERM finishes a request in progress, then exits with 0', async () => {
   });
   await once(request, 'continue');
 
-  const exitCode = server.sendSignal('SIGTERM');
+  const exit = server.stopServer('SIGTERM');
   await vi.waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow(), 5000);
   const [response] = await once(request.end(JSON.stringify(createRideInput())), 'response');
 
   expect(response.resume().statusCode).toBe(200);
-  expect(await exitCode).toBe(0);
+  expect((await exit).exitCode).toBe(0);
 });
 
 test('logs hold no e-mail address, token, code or position', async () => {
-  const server = await spawnListeningServer(variables);
+  const server = await startServerProcess(variables);
+  onTestFinished(async () => void (await server.stopServer()));
   const email = 'private@bendline.test';
   await createTestApi(server.url).requestSignInCode({ body: { email } });
   const code = backend.inbox.findLatestCode(email);
@@ -75,10 +79,10 @@ test('logs hold no e-mail address, token, code or position', async () => {
   // PostgreSQL quotes the whole row, position included, when a check fails.
   await database.query('ALTER TABLE ride_photos ADD CHECK (lat <> 46.54321)');
   await expect(addRidePhoto({ api }, ride.id, { lat: 46.54321, lng: 11.3 })).rejects.toThrow('returned 500');
-  await server.sendSignal('SIGTERM');
+  const { output } = await server.stopServer('SIGTERM');
 
-  expect(server.getOutput()).toContain('request failed');
+  expect(output).toContain('request failed');
   for (const secret of [email, token, new RegExp(`\\b${code}\\b`), '46.54321', ride.polyline.slice(0, 8)]) {
-    expect(server.getOutput()).not.toMatch(secret);
+    expect(output).not.toMatch(secret);
   }
 });

@@ -3,7 +3,7 @@ import { LIMITS } from '@bendline/core/limits';
 import { sweepExpiredData } from '@bendline/server/services/sweep.service';
 import { startServer } from '@bendline/server/start-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { getServerVariables, spawnListeningServer } from '../support/server-process';
+import { startServerProcess } from '../support/server-process';
 import { startSharedBackend } from '../support/shared-backend';
 import { listMediaFiles } from '../support/stored-data';
 import { createTestApi, type TestApi } from '../support/test-api';
@@ -17,6 +17,12 @@ const FILES_PER_IMAGE = 3;
 const REQUEST_COUNT = 40;
 const backend = await startSharedBackend({ WRITES_PER_MINUTE: '200' });
 
+async function startServerForTest(variables: Record<string, string>) {
+  const server = await startServerProcess(variables);
+  onTestFinished(async () => void (await server.stopServer()));
+  return server;
+}
+
 describe('a server killed during requests', () => {
   /** Sends `ids` in two waves and kills the server within the second. Returns the acknowledged ids. */
   async function killServerDuring(
@@ -24,14 +30,14 @@ describe('a server killed during requests', () => {
     ids: string[],
     sendRecord: (api: TestApi, id: string) => Promise<{ id: string }>,
   ) {
-    const server = await spawnListeningServer(getServerVariables(backend));
+    const server = await startServerForTest(backend.variables);
     const api = createTestApi(server.url, token);
     const firstWave = ids.slice(0, ids.length / 2).map((id) => sendRecord(api, id));
     await Promise.any(firstWave);
     const secondWave = ids.slice(ids.length / 2).map((id) => sendRecord(api, id));
     const results = Promise.allSettled([...firstWave, ...secondWave]);
     await Promise.any(secondWave);
-    await server.sendSignal('SIGKILL');
+    await server.stopServer('SIGKILL');
     return (await results).flatMap((result) => (result.status === 'fulfilled' ? [result.value.id] : []));
   }
 
@@ -66,8 +72,8 @@ describe('a server killed during requests', () => {
 
 describe('with a 256 MB heap', () => {
   async function createRiderOnCappedServer() {
-    const server = await spawnListeningServer({
-      ...getServerVariables(backend),
+    const server = await startServerForTest({
+      ...backend.variables,
       NODE_OPTIONS: '--max-old-space-size=256',
     });
     const rider = await createRider(backend);
@@ -112,8 +118,8 @@ describe('two servers', () => {
     const environment = await createTestEnvironment();
     onTestFinished(() => environment.removeEnvironment());
     const servers = await Promise.all([
-      spawnListeningServer(environment.variables),
-      spawnListeningServer(environment.variables),
+      startServerForTest(environment.variables),
+      startServerForTest(environment.variables),
     ]);
     for (const { url } of servers) expect(await createTestApi(url).getHealth()).toEqual({ status: 'ok' });
   });

@@ -1,38 +1,51 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { onTestFinished, vi } from 'vitest';
-import type { TestBackend } from './test-backend';
+import { closeSync, openSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-const START_TIMEOUT_MS = 45_000;
+const SERVER_ENTRY_PATH = join(import.meta.dirname, '../../server/src/main.ts');
+const POLL_INTERVAL_MS = 100;
 
 type Variables = Record<string, string | undefined>;
 
-/** The variables that make another process share the backend's database, inbox and media directory. */
-export function getServerVariables({ parts: { settings } }: TestBackend) {
-  const { DATABASE_URL, SMTP_URL, MAIL_FROM, MEDIA_DIR } = settings;
-  return { DATABASE_URL, SMTP_URL, MAIL_FROM, MEDIA_DIR, PORT: '0' };
-}
-
-/** Runs what `npm start` runs, and kills it when the current test ends. */
-export function spawnServer(variables: Variables) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
-    env: variables,
+/** Runs `entryPath`, by default what `npm start` runs, with only `variables` in its environment. */
+export function spawnServer(variables: Variables, entryPath = SERVER_ENTRY_PATH) {
+  // A file instead of a pipe, so that a benchmark spends no time on reading request logs.
+  const logPath = join(tmpdir(), `bendline-server-${randomUUID()}.log`);
+  const logDescriptor = openSync(logPath, 'w');
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+    env: { ...variables, LOG_LEVEL: 'info' },
+    stdio: ['ignore', logDescriptor, logDescriptor],
   });
-  const exitCode = once(child, 'close').then(([code]) => code);
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  closeSync(logDescriptor);
 
-  function sendSignal(signal: NodeJS.Signals) {
-    child.kill(signal);
-    return exitCode;
+  const exit = once(child, 'exit').then(() => {
+    const output = readFileSync(logPath, 'utf8');
+    rmSync(logPath);
+    return { exitCode: child.exitCode, output };
+  });
+
+  async function waitForUrl(): Promise<string> {
+    while (child.exitCode === null && child.signalCode === null) {
+      const url = /"url":"([^"]+)"/.exec(readFileSync(logPath, 'utf8'))?.[1];
+      if (url) return url;
+      await sleep(POLL_INTERVAL_MS);
+    }
+    throw new Error(`${entryPath} exited before it started listening: ${(await exit).output}`);
   }
 
-  onTestFinished(async () => void (await sendSignal('SIGKILL')));
-  return { exitCode, sendSignal, getOutput: () => output };
+  function stopServer(signal: NodeJS.Signals = 'SIGKILL') {
+    child.kill(signal);
+    return exit;
+  }
+
+  return { exit, waitForUrl, stopServer };
 }
 
-export async function spawnListeningServer(variables: Variables) {
-  const server = spawnServer({ ...variables, LOG_LEVEL: 'info' });
-  const url = await vi.waitUntil(() => /"url":"([^"]+)"/.exec(server.getOutput())?.[1], START_TIMEOUT_MS);
-  return { ...server, url };
+export async function startServerProcess(variables: Variables, entryPath?: string) {
+  const { waitForUrl, stopServer } = spawnServer(variables, entryPath);
+  return { url: await waitForUrl(), stopServer };
 }

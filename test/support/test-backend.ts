@@ -41,12 +41,14 @@ export async function createTestEnvironment() {
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
 /** Starts the real server in this process, in an environment of its own. */
-export async function startTestBackend(variables: Record<string, string> = {}) {
+export async function startTestBackend(overrides: Record<string, string> = {}) {
   const environment = await createTestEnvironment();
-  const server = await startServer(parseSettings({ ...environment.variables, ...variables }));
+  const variables = { ...environment.variables, ...overrides };
+  const server = await startServer(parseSettings(variables));
 
   return {
     url: server.url,
+    variables,
     parts: server.parts,
     inbox: environment.inbox,
     async stopBackend() {

@@ -6,12 +6,20 @@ import type { TestBackend } from './test-backend';
 
 export type TestRider = Awaited<ReturnType<typeof createRider>>;
 
-/** Creates a signed-in rider with a profile, skipping the e-mailed code. */
+/** Signs in an account that has not been through profile setup, skipping the e-mailed code. */
+export async function createNewAccount(backend: TestBackend, email = `${randomUUID()}@bendline.test`) {
+  const { token, userId } = await createSession(backend.parts, email);
+  return { id: userId, email, token, api: createTestApi(backend.url, token) };
+}
+
+/** Creates a signed-in rider with a profile. */
 export async function createRider(backend: TestBackend, profile: ProfileUpdate = {}) {
   const handle = profile.handle ?? `rider_${randomUUID().slice(0, 8)}`;
-  const email = `${handle}@bendline.test`;
-  const { token, userId } = await createSession(backend.parts, email);
-  const api = createTestApi(backend.url, token);
-  await api.updateAccount({ body: { displayName: 'Test Rider', ...profile, handle } });
-  return { id: userId, email, handle, token, api };
+  const account = await createNewAccount(backend, `${handle}@bendline.test`);
+  await account.api.updateAccount({ body: { displayName: 'Test Rider', ...profile, handle } });
+  return { ...account, handle };
+}
+
+export function createRiders(backend: TestBackend, riderCount: number) {
+  return Promise.all(Array.from({ length: riderCount }, () => createRider(backend)));
 }

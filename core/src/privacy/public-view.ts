@@ -6,6 +6,7 @@ import { simplifyLine, simplifySegments } from '../geo/simplify';
 import { computeBendStats } from '../route/bends';
 import { createThumbnailRoute } from '../route/thumbnail';
 import type { PostPreview } from '../schemas/post';
+import { MIN_MOVING_SPEED_MPS } from '../track/moving-speed';
 import { findSpanInCircle, isInCircle, type Circle } from './circle';
 import { ZONE_RADIUS_M } from './privacy-zone';
 import { computeIntervalSeconds, type RoutePoint } from './route-point';
@@ -17,7 +18,6 @@ const MAX_SAMPLE_COUNT = 500_000;
 const SIMPLIFY_TOLERANCE_M = 3;
 const MAX_ROUTE_POINT_COUNT = 5000;
 const MIN_STRETCH_LENGTH_M = 5;
-const MIN_MOVING_SPEED_MPS = 1;
 const MAX_PIN_OFFSET_M = 200;
 
 export interface PrivateRide {

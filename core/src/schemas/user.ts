@@ -56,7 +56,11 @@ export const riderListItemSchema = riderSummarySchema.extend({
 });
 export type RiderListItem = z.infer<typeof riderListItemSchema>;
 
-const earnedBadgeSchema = z.object({ code: z.string(), name: z.string(), earnedAt: timestampSchema });
+const earnedBadgeSchema = z.object({
+  code: z.string(),
+  name: z.string(),
+  earnedAt: z.union([timestampSchema, z.iso.date()]).describe('Other riders get only the UTC date.'),
+});
 export type EarnedBadge = z.infer<typeof earnedBadgeSchema>;
 
 export const profileSchema = riderListItemSchema.extend({

@@ -1,5 +1,5 @@
 import type { Account, ProfileUpdate } from '@bendline/core/schemas/user';
-import { BADGE_TIMES_SQL, type BadgeTimes } from './badge.db';
+import { buildBadgeTimesSql, type BadgeTimes } from './badge.db';
 import type { Queryable } from './database';
 import { buildImageUrlSql, buildTimestampSql } from './json-sql';
 
@@ -10,7 +10,7 @@ export async function findAccount(db: Queryable, userId: string) {
        ${buildImageUrlSql('avatar_image_id')} AS "avatarUrl", handle IS NULL AS "isNew",
        follower_count AS "followerCount", following_count AS "followingCount", ride_count AS "rideCount",
        photo_count AS "photoCount", total_distance_m::float8 AS "totalDistanceM",
-       ${buildTimestampSql('created_at')} AS "createdAt", ${BADGE_TIMES_SQL} AS "badgeTimes"
+       ${buildTimestampSql('created_at')} AS "createdAt", ${buildBadgeTimesSql('$1')} AS "badgeTimes"
      FROM users WHERE id = $1`,
     [userId],
   );
@@ -20,12 +20,6 @@ export async function findAccount(db: Queryable, userId: string) {
 export async function findAccountId(db: Queryable, email: string): Promise<string | undefined> {
   const [user] = await db.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [email]);
   return user?.id;
-}
-
-/** Returns false if the account does not exist. */
-export async function lockAccount(db: Queryable, userId: string): Promise<boolean> {
-  const rows = await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-  return rows.length > 0;
 }
 
 export async function updateProfile(

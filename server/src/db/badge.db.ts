@@ -11,8 +11,12 @@ export async function insertBadges(db: Queryable, userId: string, codes: string[
 /** When each badge was earned, by badge code. */
 export type BadgeTimes = Record<string, string>;
 
-/** The BadgeTimes of the `users` row in scope. */
-export const BADGE_TIMES_SQL = `(
-  SELECT coalesce(json_object_agg(code, ${buildTimestampSql('earned_at')}), '{}')
-  FROM user_badges WHERE user_id = users.id
-)`;
+/**
+ * The BadgeTimes of the `users` row in scope. A badge is earned as a ride is saved, so its time
+ * would reveal when the ride ended: any viewer but the owner gets only the UTC date.
+ */
+export function buildBadgeTimesSql(viewerId: string): string {
+  const earnedAt = `CASE WHEN user_id = ${viewerId} THEN ${buildTimestampSql('earned_at')}
+    ELSE to_char(earned_at AT TIME ZONE 'UTC', 'YYYY-MM-DD') END`;
+  return `(SELECT coalesce(json_object_agg(code, ${earnedAt}), '{}') FROM user_badges WHERE user_id = users.id)`;
+}

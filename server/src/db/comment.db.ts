@@ -37,8 +37,10 @@ export async function findDeletableComment(db: Queryable, viewerId: string, comm
   return comment;
 }
 
-export async function deleteComment(db: Queryable, commentId: string) {
-  await db.query('DELETE FROM comments WHERE id = $1', [commentId]);
+/** Returns false if the comment does not exist. */
+export async function deleteComment(db: Queryable, commentId: string): Promise<boolean> {
+  const rows = await db.query('DELETE FROM comments WHERE id = $1 RETURNING id', [commentId]);
+  return rows.length > 0;
 }
 
 export async function listComments(db: Queryable, viewerId: string, postId: string, cursor?: string) {

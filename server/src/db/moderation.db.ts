@@ -51,11 +51,6 @@ export async function deletePost(db: Queryable, postId: string): Promise<boolean
   return rows.length > 0;
 }
 
-export async function deleteComment(db: Queryable, commentId: string): Promise<boolean> {
-  const rows = await db.query('DELETE FROM comments WHERE id = $1 RETURNING id', [commentId]);
-  return rows.length > 0;
-}
-
 export async function suspendAccount(transaction: Queryable, handle: string): Promise<boolean> {
   const [user] = await transaction.query<{ id: string }>(
     'UPDATE users SET suspended_at = coalesce(suspended_at, now()) WHERE handle = $1 RETURNING id',

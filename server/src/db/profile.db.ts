@@ -1,5 +1,5 @@
 import type { Account, Profile } from '@bendline/core/schemas/user';
-import { BADGE_TIMES_SQL, type BadgeTimes } from './badge.db';
+import { buildBadgeTimesSql, type BadgeTimes } from './badge.db';
 import type { Queryable } from './database';
 import { buildTimestampSql } from './json-sql';
 import { buildRiderListItemColumns } from './rider-sql';
@@ -12,7 +12,7 @@ export async function findVisibleProfile(db: Queryable, viewerId: string, riderI
   const [profile] = await db.query<ProfileRow>(
     `SELECT ${buildRiderListItemColumns('users', '$1')}, bio, riding_since AS "ridingSince",
        following_count AS "followingCount", ride_count AS "rideCount",
-       ${buildTimestampSql('created_at')} AS "createdAt", ${BADGE_TIMES_SQL} AS "badgeTimes",
+       ${buildTimestampSql('created_at')} AS "createdAt", ${buildBadgeTimesSql('$1')} AS "badgeTimes",
        EXISTS (SELECT FROM follows WHERE follower_id = $2 AND followee_id = $1) AS "followsViewer"
      FROM users WHERE id = $2 AND (id = $1 OR EXISTS (SELECT FROM visible_riders($1) WHERE id = $2))`,
     [viewerId, riderId],

@@ -1,21 +1,6 @@
 import type { ReportInput } from '@bendline/core/schemas/report';
 import type { Queryable } from './database';
 
-const REPORTED_USER_SQL: Record<ReportInput['targetType'], string> = {
-  post: 'SELECT author_id AS id FROM visible_posts($1) WHERE id = $2',
-  comment: 'SELECT author_id AS id FROM visible_comments($1) WHERE id = $2',
-  user: 'SELECT id FROM visible_riders($1) WHERE id = $2',
-};
-
-/** The rider responsible for the target. Undefined unless the viewer can see the target. */
-export async function findReportedUserId(db: Queryable, viewerId: string, report: ReportInput) {
-  const [user] = await db.query<{ id: string }>(REPORTED_USER_SQL[report.targetType], [
-    viewerId,
-    report.targetId,
-  ]);
-  return user?.id;
-}
-
 export async function findReporterId(db: Queryable, reportId: string) {
   const [report] = await db.query<{ reporterId: string }>(
     'SELECT reporter_id AS "reporterId" FROM reports WHERE id = $1',

@@ -1,11 +1,18 @@
 import type { Queryable } from './database';
 
-export async function isRiderVisible(db: Queryable, viewerId: string, riderId: string): Promise<boolean> {
-  const rows = await db.query('SELECT FROM visible_riders($1) WHERE id = $2', [viewerId, riderId]);
-  return rows.length > 0;
-}
+const VISIBLE_OWNER_SQL = {
+  post: 'SELECT author_id AS id FROM visible_posts($1) WHERE id = $2',
+  comment: 'SELECT author_id AS id FROM visible_comments($1) WHERE id = $2',
+  user: 'SELECT id FROM visible_riders($1) WHERE id = $2',
+};
 
-export async function isPostVisible(db: Queryable, viewerId: string, postId: string): Promise<boolean> {
-  const rows = await db.query('SELECT FROM visible_posts($1) WHERE id = $2', [viewerId, postId]);
-  return rows.length > 0;
+/** The id of the rider whom the record belongs to. Undefined unless the viewer can see the record. */
+export async function findVisibleOwnerId(
+  db: Queryable,
+  viewerId: string,
+  recordType: keyof typeof VISIBLE_OWNER_SQL,
+  recordId: string,
+) {
+  const [owner] = await db.query<{ id: string }>(VISIBLE_OWNER_SQL[recordType], [viewerId, recordId]);
+  return owner?.id;
 }

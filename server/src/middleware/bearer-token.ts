@@ -1,5 +1,6 @@
 import type { Request } from 'express';
-import { createUnauthorizedError, hashText } from '../services/auth.service';
+import { createUnauthorizedError } from '../api-error';
+import { hashText } from '../services/auth.service';
 
 export function readTokenHash(request: Request): Buffer {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

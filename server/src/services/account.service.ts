@@ -1,13 +1,12 @@
 import type { Account, ProfileUpdate } from '@bendline/core/schemas/user';
-import { ApiError, createFieldError } from '../api-error';
+import { ApiError, createFieldError, createUnauthorizedError } from '../api-error';
 import * as accountDb from '../db/account.db';
 import { isConstraintViolation, type Queryable } from '../db/database';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
-import { createUnauthorizedError } from './auth.service';
 import { listEarnedBadges } from './badge.service';
 import { removeDueFiles } from './image-file.service';
 import { attachImages, deleteDetachedImages } from './image.service';
+import { runWithAccountLock } from './lock.service';
 import { clearCodeState, consumeCode } from './sign-in-code.service';
 
 const HANDLE_TAKEN_MESSAGE = 'That handle is taken. Try another.';

@@ -1,15 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { SignInResult } from '@bendline/core/schemas/auth';
-import { ApiError } from '../api-error';
+import { ApiError, createUnauthorizedError } from '../api-error';
 import * as authDb from '../db/auth.db';
 import type { ServerParts } from '../server-parts';
 
 export function hashText(text: string): Buffer {
   return hash('sha256', text, 'buffer');
-}
-
-export function createUnauthorizedError(): ApiError {
-  return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }
 
 export async function createSession({ database }: ServerParts, email: string): Promise<SignInResult> {

@@ -4,12 +4,12 @@ import type { Page } from '@bendline/core/schemas/common';
 import { ApiError, createFieldError, createNotFoundError } from '../api-error';
 import * as bikeDb from '../db/bike.db';
 import type { Queryable } from '../db/database';
-import { insertTombstones } from '../db/tombstone-insert.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
 import { removeDueFiles } from './image-file.service';
 import { attachImages, deleteDetachedImages } from './image.service';
-import { rejectDeletedId, requireVisibleRider } from './social-access.service';
+import { runWithAccountLock } from './lock.service';
+import { deleteWithTombstone, rejectDeletedId } from './tombstone.service';
+import { requireVisibleRider } from './visibility.service';
 
 async function getOwnBike(db: Queryable, ownerId: string, bikeId: string): Promise<Bike> {
   const bike = await bikeDb.findOwnBike(db, ownerId, bikeId);
@@ -86,11 +86,12 @@ export function reorderBikes({ database }: ServerParts, ownerId: string, request
 }
 
 export async function deleteBike(parts: ServerParts, ownerId: string, bikeId: string) {
-  await runWithAccountLock(parts.database, ownerId, async (transaction) => {
-    const bike = await getOwnBike(transaction, ownerId, bikeId);
+  await deleteWithTombstone(parts.database, ownerId, bikeId, 'bike', async (transaction) => {
+    const bike = await bikeDb.findOwnBike(transaction, ownerId, bikeId);
+    if (!bike) return false;
     await bikeDb.deleteBike(transaction, bikeId);
-    await insertTombstones(transaction, ownerId, [bikeId]);
     await deleteDetachedImages(transaction, ownerId, listImageIds(bike));
+    return true;
   });
   await removeDueFiles(parts);
 }

@@ -1,9 +1,11 @@
 import type { CommentInput } from '@bendline/core/schemas/comment';
 import { createNotFoundError } from '../api-error';
 import * as commentDb from '../db/comment.db';
-import { lockPostForUpdate } from '../db/social-lock.db';
+import { lockPostForUpdate } from '../db/lock.db';
 import type { ServerParts } from '../server-parts';
-import { lockAccounts, lockVisiblePost, rejectDeletedId, requireVisiblePost } from './social-access.service';
+import { preventAccountDeletion, runWithPostLock } from './lock.service';
+import { rejectDeletedId } from './tombstone.service';
+import { requireVisiblePost } from './visibility.service';
 
 export function createComment(
   { database }: ServerParts,
@@ -11,8 +13,7 @@ export function createComment(
   postId: string,
   input: CommentInput,
 ) {
-  return database.runTransaction(async (transaction) => {
-    await lockVisiblePost(transaction, viewerId, postId);
+  return runWithPostLock(database, viewerId, postId, async (transaction) => {
     await rejectDeletedId(transaction, viewerId, input.id, 'comment');
     await commentDb.insertComment(transaction, viewerId, postId, input);
     const comment = await commentDb.findOwnComment(transaction, viewerId, input.id);
@@ -26,7 +27,7 @@ export async function deleteComment({ database }: ServerParts, viewerId: string,
   await database.runTransaction(async (transaction) => {
     const comment = await commentDb.findDeletableComment(transaction, viewerId, commentId);
     if (!comment) throw createNotFoundError('comment');
-    await lockAccounts(transaction, viewerId, comment.authorId);
+    await preventAccountDeletion(transaction, viewerId, comment.authorId);
     await lockPostForUpdate(transaction, comment.postId);
     await commentDb.deleteComment(transaction, commentId);
   });

@@ -1,9 +1,9 @@
 import type { FeedScope } from '@bendline/core/schemas/post';
+import { createUnauthorizedError } from '../api-error';
 import { findFeedPageJson } from '../db/feed.db';
 import * as profilePostDb from '../db/profile-post.db';
 import type { ServerParts } from '../server-parts';
-import { createUnauthorizedError } from './auth.service';
-import { requireVisibleRider } from './social-access.service';
+import { requireVisibleRider } from './visibility.service';
 
 export async function getFeedPageJson(
   { database }: ServerParts,

@@ -4,11 +4,11 @@ import { ApiError, createNotFoundError } from '../api-error';
 import type { Queryable } from '../db/database';
 import { cancelFileRemoval } from '../db/file-removal.db';
 import * as imageDb from '../db/image.db';
-import { insertTombstones } from '../db/tombstone-insert.db';
+import { insertTombstones } from '../db/tombstone.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
 import { discardImageFiles, readImageFile, writeImageFiles } from './image-file.service';
-import { rejectDeletedId } from './social-access.service';
+import { runWithAccountLock } from './lock.service';
+import { rejectDeletedId } from './tombstone.service';
 
 const UNATTACHED_LIFETIME_DAYS = 7;
 

@@ -1,20 +1,19 @@
 import * as likeDb from '../db/like.db';
 import { listRiders } from '../db/rider-list.db';
 import type { ServerParts } from '../server-parts';
-import { lockVisiblePost, requireVisiblePost } from './social-access.service';
+import { runWithPostLock } from './lock.service';
+import { requireVisiblePost } from './visibility.service';
 
 export async function likePost({ database }: ServerParts, viewerId: string, postId: string) {
-  await database.runTransaction(async (transaction) => {
-    await lockVisiblePost(transaction, viewerId, postId);
-    await likeDb.insertLike(transaction, viewerId, postId);
-  });
+  await runWithPostLock(database, viewerId, postId, (transaction) =>
+    likeDb.insertLike(transaction, viewerId, postId),
+  );
 }
 
 export async function unlikePost({ database }: ServerParts, viewerId: string, postId: string) {
-  await database.runTransaction(async (transaction) => {
-    await lockVisiblePost(transaction, viewerId, postId);
-    await likeDb.deleteLike(transaction, viewerId, postId);
-  });
+  await runWithPostLock(database, viewerId, postId, (transaction) =>
+    likeDb.deleteLike(transaction, viewerId, postId),
+  );
 }
 
 export async function listLikes(

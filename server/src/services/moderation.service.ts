@@ -2,6 +2,7 @@ import { inspect } from 'node:util';
 import { idSchema } from '@bendline/core/schemas/common';
 import { profileInputSchema } from '@bendline/core/schemas/user';
 import type * as z from 'zod';
+import { deleteComment } from '../db/comment.db';
 import type { Database, Queryable } from '../db/database';
 import * as moderationDb from '../db/moderation.db';
 import { getImageFileName } from './image-file.service';
@@ -32,10 +33,7 @@ const ACTIONS = new Map<string, Action>([
     'remove-post',
     { argumentSchema: idSchema, applyAction: moderationDb.deletePost, successMessage: 'Removed' },
   ],
-  [
-    'remove-comment',
-    { argumentSchema: idSchema, applyAction: moderationDb.deleteComment, successMessage: 'Removed' },
-  ],
+  ['remove-comment', { argumentSchema: idSchema, applyAction: deleteComment, successMessage: 'Removed' }],
   [
     'suspend',
     { argumentSchema: handleSchema, applyAction: moderationDb.suspendAccount, successMessage: 'Suspended' },

@@ -1,17 +1,18 @@
 import type { PostInput } from '@bendline/core/schemas/post';
+import type { Ride } from '@bendline/core/schemas/ride';
 import { isShortRide, SHORT_RIDE_MESSAGE } from '@bendline/core/track/short-ride';
 import { ApiError, createNotFoundError } from '../api-error';
 import type { Queryable } from '../db/database';
-import { findSourceRide, listSourcePhotos } from '../db/post-source.db';
 import * as postDb from '../db/post.db';
+import { findOwnRide } from '../db/ride.db';
 import { hasTombstone } from '../db/tombstone.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
+import { runWithAccountLock } from './lock.service';
 import { createPublicView } from './public-view.service';
-import { rejectDeletedId } from './social-access.service';
+import { deleteWithTombstone, rejectDeletedId } from './tombstone.service';
 
 async function requirePostableRide(db: Queryable, ownerId: string, rideId: string) {
-  const ride = await findSourceRide(db, ownerId, rideId);
+  const ride = await findOwnRide(db, ownerId, rideId);
   if (!ride) {
     await rejectDeletedId(db, ownerId, rideId, 'ride');
     throw createNotFoundError('ride');
@@ -21,13 +22,12 @@ async function requirePostableRide(db: Queryable, ownerId: string, rideId: strin
 }
 
 /** Omits a photo that its owner deleted while the post waited to upload. */
-async function requireChosenPhotos(db: Queryable, ownerId: string, { rideId, photoIds }: PostInput) {
-  const ridePhotos = await listSourcePhotos(db, rideId);
+async function requireChosenPhotos(db: Queryable, ride: Ride, photoIds: string[]) {
   const chosenPhotos = [];
   for (const photoId of new Set(photoIds)) {
-    const photo = ridePhotos.find(({ id }) => id === photoId);
+    const photo = ride.photos.find(({ id }) => id === photoId);
     if (photo) chosenPhotos.push(photo);
-    else if (!(await hasTombstone(db, ownerId, photoId))) throw createNotFoundError('photo');
+    else if (!(await hasTombstone(db, ride.ownerId, photoId))) throw createNotFoundError('photo');
   }
   return chosenPhotos;
 }
@@ -51,8 +51,8 @@ export async function createPost(parts: ServerParts, viewerId: string, input: Po
   if (existingPost) return existingPost;
 
   const ride = await requirePostableRide(database, viewerId, input.rideId);
-  const photos = await requireChosenPhotos(database, viewerId, input);
-  const photoPositions = photos.map((photo) => photo.position);
+  const photos = await requireChosenPhotos(database, ride, input.photoIds);
+  const photoPositions = photos.map(({ lat, lng }) => (lat === null || lng === null ? null : { lat, lng }));
   const view = await createPublicView(parts, viewerId, { ride, photoPositions, hideEnds: input.hideEnds });
 
   return runWithAccountLock(database, viewerId, async (transaction) => {
@@ -76,8 +76,7 @@ export async function getPost({ database }: ServerParts, viewerId: string, postI
 }
 
 export async function deletePost({ database }: ServerParts, viewerId: string, postId: string) {
-  const wasFound = await runWithAccountLock(database, viewerId, (transaction) =>
+  await deleteWithTombstone(database, viewerId, postId, 'post', (transaction) =>
     postDb.deletePost(transaction, viewerId, postId),
   );
-  if (!wasFound) throw createNotFoundError('post');
 }

@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import type { Coordinate } from '@bendline/core/geo/coordinate';
 import { createMissingZones } from '@bendline/core/privacy/privacy-zone';
 import type { PublicView } from '@bendline/core/privacy/public-view';
-import type { SourceRide } from '../db/post-source.db';
+import type { Ride } from '@bendline/core/schemas/ride';
 import { insertPrivacyZone, listPrivacyZones } from '../db/privacy-zone.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
+import { runWithAccountLock } from './lock.service';
 import publicViewTask from './public-view.task';
 import rideEndsTask from './ride-ends.task';
 
@@ -14,7 +14,7 @@ const RANDOM_RANGE = 2 ** 47;
 const RESAMPLED_BYTES_PER_METER = 0.16;
 
 interface ViewRequest {
-  ride: SourceRide;
+  ride: Ride;
   photoPositions: (Coordinate | null)[];
   hideEnds: boolean;
 }
@@ -24,7 +24,7 @@ function getSecureRandomFraction(): number {
 }
 
 /** Stores zones for the ends of `ride` that have none, and returns the centers of all the rider's zones. */
-async function ensureZones({ database, workerPool }: ServerParts, ownerId: string, ride: SourceRide) {
+async function ensureZones({ database, workerPool }: ServerParts, ownerId: string, ride: Ride) {
   const ends = await workerPool.runTask(rideEndsTask, ride, ride.polyline.length);
   // Without the lock, concurrent posts from one place would each draw an offset.
   return runWithAccountLock(database, ownerId, async (transaction) => {

@@ -1,8 +1,9 @@
 import type { ReportInput } from '@bendline/core/schemas/report';
 import { createFieldError, createNotFoundError } from '../api-error';
 import * as reportDb from '../db/report.db';
+import { findVisibleOwnerId } from '../db/visibility.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
+import { runWithAccountLock } from './lock.service';
 
 // Further reports are stored but not mailed, so one rider cannot flood the operator's inbox.
 const MAX_MAILS_PER_REPORTER_HOUR = 10;
@@ -38,7 +39,12 @@ export async function createReport(parts: ServerParts, reporterId: string, repor
     if (earlierReporterId === reporterId) return false;
     if (earlierReporterId) throw createNotFoundError('report');
 
-    const reportedUserId = await reportDb.findReportedUserId(transaction, reporterId, report);
+    const reportedUserId = await findVisibleOwnerId(
+      transaction,
+      reporterId,
+      report.targetType,
+      report.targetId,
+    );
     if (!reportedUserId)
       throw createNotFoundError(report.targetType === 'user' ? 'rider' : report.targetType);
     if (reportedUserId === reporterId) throw createFieldError('targetId', "You can't report yourself.");

@@ -2,13 +2,12 @@ import { LIMITS } from '@bendline/core/limits';
 import type { RidePhoto, RidePhotoInput } from '@bendline/core/schemas/ride';
 import { ApiError, createFieldError, createNotFoundError } from '../api-error';
 import * as ridePhotoDb from '../db/ride-photo.db';
-import { insertTombstones } from '../db/tombstone-insert.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
 import { awardBadges } from './badge.service';
 import { removeDueFiles } from './image-file.service';
 import { attachImages, deleteDetachedImages } from './image.service';
-import { rejectDeletedId } from './social-access.service';
+import { runWithAccountLock } from './lock.service';
+import { deleteWithTombstone, rejectDeletedId } from './tombstone.service';
 
 export async function createRidePhoto(
   { database }: ServerParts,
@@ -41,17 +40,13 @@ export async function createRidePhoto(
 }
 
 export async function deleteRidePhoto(parts: ServerParts, ownerId: string, rideId: string, photoId: string) {
-  const wasFound = await runWithAccountLock(parts.database, ownerId, async (transaction) => {
+  await deleteWithTombstone(parts.database, ownerId, photoId, 'photo', async (transaction) => {
     const photos = await ridePhotoDb.findOwnRidePhotos(transaction, ownerId, rideId);
     const photo = photos?.find(({ id }) => id === photoId);
-    if (photo) {
-      await ridePhotoDb.deleteRidePhoto(transaction, photoId);
-      await deleteDetachedImages(transaction, ownerId, [photo.imageId]);
-    }
-    // Also for an unknown id: the request that adds the photo may still be in transit.
-    await insertTombstones(transaction, ownerId, [photoId]);
-    return photo !== undefined;
+    if (!photo) return false;
+    await ridePhotoDb.deleteRidePhoto(transaction, photoId);
+    await deleteDetachedImages(transaction, ownerId, [photo.imageId]);
+    return true;
   });
-  if (!wasFound) throw createNotFoundError('photo');
   await removeDueFiles(parts);
 }

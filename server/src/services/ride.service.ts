@@ -5,15 +5,14 @@ import { listBikeIds } from '../db/bike.db';
 import type { Queryable } from '../db/database';
 import { findOwnRidePhotos } from '../db/ride-photo.db';
 import * as rideDb from '../db/ride.db';
-import { insertTombstones } from '../db/tombstone-insert.db';
 import { hasTombstone } from '../db/tombstone.db';
 import type { ServerParts } from '../server-parts';
-import { runWithAccountLock } from './account-lock.service';
 import { awardBadges } from './badge.service';
 import { removeDueFiles } from './image-file.service';
 import { deleteDetachedImages } from './image.service';
+import { runWithAccountLock } from './lock.service';
 import { resolveRideTiming } from './ride-timing.service';
-import { rejectDeletedId } from './social-access.service';
+import { deleteWithTombstone, rejectDeletedId } from './tombstone.service';
 import trackAnalysisTask from './track-analysis.task';
 
 async function findOwnBikeId(db: Queryable, ownerId: string, bikeId: string | null | undefined) {
@@ -84,20 +83,13 @@ export function updateRide(
 }
 
 export async function deleteRide(parts: ServerParts, ownerId: string, rideId: string) {
-  const wasFound = await runWithAccountLock(parts.database, ownerId, async (transaction) => {
+  await deleteWithTombstone(parts.database, ownerId, rideId, 'ride', async (transaction) => {
     const photos = await findOwnRidePhotos(transaction, ownerId, rideId);
-    if (photos) {
-      await rideDb.deleteRide(transaction, rideId);
-      await deleteDetachedImages(
-        transaction,
-        ownerId,
-        photos.map((photo) => photo.imageId),
-      );
-    }
-    // Also for an unknown id: the request that saves the ride may still be in transit.
-    await insertTombstones(transaction, ownerId, [rideId]);
-    return photos !== undefined;
+    if (!photos) return false;
+    await rideDb.deleteRide(transaction, rideId);
+    const imageIds = photos.map((photo) => photo.imageId);
+    await deleteDetachedImages(transaction, ownerId, imageIds);
+    return true;
   });
-  if (!wasFound) throw createNotFoundError('ride');
   await removeDueFiles(parts);
 }

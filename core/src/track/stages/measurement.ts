@@ -1,9 +1,9 @@
 import { isMuchFaster } from '../fix-quality';
+import { MIN_MOVING_SPEED_MPS } from '../moving-speed';
 import { getDistanceM, type Sample } from '../sample';
 import { computeSustainedSpeedMps, POSITION_WINDOW_SECONDS, type Step } from '../top-speed';
 import type { TrackPoint, TrackStats } from '../types';
 
-const MIN_MOVING_SPEED_MPS = 1;
 /** Covers the top-speed window at any sampling rate. */
 const RECENT_STEP_COUNT = 200;
 

@@ -13,6 +13,7 @@ CREATE TABLE users (
   ride_count integer NOT NULL DEFAULT 0,
   photo_count integer NOT NULL DEFAULT 0,
   total_distance_m numeric NOT NULL DEFAULT 0,
+  activity_read_until timestamptz(3) NOT NULL DEFAULT '-infinity',
   suspended_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   CONSTRAINT users_profile_complete CHECK (handle IS NULL OR display_name IS NOT NULL)
@@ -43,6 +44,13 @@ CREATE TABLE rate_limits (
   key varchar(255) PRIMARY KEY,
   points integer NOT NULL DEFAULT 0,
   expire bigint
+);
+
+-- Ids of deleted records, which a late retry must not recreate.
+CREATE TABLE tombstones (
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (owner_id, id)
 );
 
 CREATE TABLE images (

@@ -99,13 +99,6 @@ CREATE INDEX ON comments (post_id, created_at, id);
 CREATE INDEX ON comments (post_author_id, created_at, id);
 CREATE INDEX ON comments (author_id);
 
--- Ids of deleted posts and comments, which a late retry must not recreate.
-CREATE TABLE tombstones (
-  author_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  id uuid NOT NULL,
-  PRIMARY KEY (author_id, id)
-);
-
 -- Activity is derived, so an entry cannot be duplicated or outlive its cause.
 CREATE VIEW activity AS
 SELECT * FROM (
@@ -118,8 +111,6 @@ SELECT * FROM (
   SELECT id, 'comment', post_author_id, author_id, post_id, text, created_at FROM comments
 ) AS events
 WHERE actor_id <> recipient_id;
-
-ALTER TABLE users ADD COLUMN activity_read_until timestamptz(3) NOT NULL DEFAULT '-infinity';
 
 -- The visibility rule. Read riders, posts, post photos and comments for a viewer only through
 -- these functions. PostgreSQL inlines them unless the argument is a subquery.
@@ -271,7 +262,7 @@ BEGIN
   IF TG_TABLE_NAME = 'comments' THEN
     IF NOT EXISTS (SELECT FROM posts WHERE id = OLD.post_id) THEN RETURN NULL; END IF;
   END IF;
-  INSERT INTO tombstones (author_id, id) SELECT id, OLD.id FROM users WHERE id = OLD.author_id
+  INSERT INTO tombstones (owner_id, id) SELECT id, OLD.id FROM users WHERE id = OLD.author_id
   ON CONFLICT DO NOTHING;
   RETURN NULL;
 END

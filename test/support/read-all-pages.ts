@@ -1,10 +1,4 @@
 import type { Page } from '@bendline/core/schemas/common';
-import type { TestBackend } from './test-backend';
-import { createRider } from './test-rider';
-
-export function createRiders(backend: TestBackend, riderCount: number) {
-  return Promise.all(Array.from({ length: riderCount }, () => createRider(backend)));
-}
 
 /** Follows `nextCursor` to the last page, and returns the items of all pages. */
 export async function readAllPages<Item>(
