@@ -1,5 +1,6 @@
 import type { Segments } from '../geo/coordinate';
 import { createContinuityStage } from './stages/continuity';
+import { createExcursionStage } from './stages/excursions';
 import { createIntake } from './stages/intake';
 import { createMeasurementStage } from './stages/measurement';
 import { createSamplingStage } from './stages/sampling';
@@ -29,7 +30,7 @@ interface TrackBuilder {
 export function createTrackBuilder(): TrackBuilder {
   const measurement = createMeasurementStage();
   const pipeline = createContinuityStage(
-    createSpikeStage(createSamplingStage(createStandingStage(measurement))),
+    createExcursionStage(createSpikeStage(createSamplingStage(createStandingStage(measurement)))),
   );
   return {
     ...createIntake(pipeline),

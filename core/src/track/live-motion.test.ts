@@ -31,6 +31,15 @@ test.each([
   expect(filterLastFix(overrideFixes(fixes, { speedMps: null }))?.speedMps).toBeCloseTo(expectedMps);
 });
 
+test("the device's 0 is displayed at once after an abrupt stop", () => {
+  expect(filterLastFix(createFixes([CRUISE, { seconds: 1, speedMps: 0 }]))?.speedMps).toBe(0);
+});
+
+test('a device that always reports 0 keeps its speed through a repeated position', () => {
+  const fixes = overrideFixes(createFixes([CRUISE, { seconds: 1, speedMps: 0 }]), { speedMps: 0 });
+  expect(filterLastFix(fixes)?.speedMps).toBeCloseTo(20);
+});
+
 test.each([null, -1, 0])('a heading of %s gives way to the direction of travel', (headingDeg) => {
   expect(filterLastFix(overrideFixes(EASTWARD, { headingDeg }))?.headingDeg).toBeCloseTo(90);
 });

@@ -6,7 +6,7 @@ import type { Fix } from './types';
 
 const MIN_HEADING_SPEED_MPS = 2;
 const MAX_REJECTED_COUNT = 2;
-/** Some phones repeat a position between updates. Only a longer repeat means standing. */
+/** Some phones repeat a position between updates. Standing is a longer repeat, or a speed that drops to 0. */
 const MAX_REPEAT_MS = 3000;
 const STEADY_STEP_COUNT = 4;
 const MIN_STEADY_SPEED_MPS = 0.5;
@@ -27,7 +27,8 @@ export function createMotionFilter(): (fix: Fix) => Fix | null {
   function measureStep(from: Fix, to: Fix): boolean {
     const stepM = computeDistanceM(from, to);
     const stepMs = to.timeMs - from.timeMs;
-    if (stepM === 0 && stepMs >= 0 && stepMs < MAX_REPEAT_MS) return true;
+    const isReportedStop = to.speedMps === 0 && Boolean(getReportedSpeedMps(from));
+    if (stepM === 0 && stepMs >= 0 && stepMs < MAX_REPEAT_MS && !isReportedStop) return true;
     if (stepMs <= 0 || (stepM * 1000) / stepMs > LIMITS.speedMps) return false;
 
     const previousBearingDeg = bearingDeg;

@@ -9,6 +9,10 @@ const MIN_WALKING_SPEED_MPS = 0.5;
 /** A longer step is not a jump: the device's speed at its end says little about it. */
 const MAX_JUMP_SECONDS = 5;
 const MAX_SAMPLE_COUNT = 60;
+/** Movement seldom turns back from one sample to the next. Noise does so about half of the time. */
+const MIN_NOISY_REVERSAL_SHARE = 0.25;
+/** Noisy positions can stray this many times further than the accuracy suggests. */
+const NOISY_ERROR_FACTOR = 2;
 
 // In drift radii.
 const MIN_NET_MOVEMENT = 0.6;
@@ -18,6 +22,18 @@ const MAX_DRIFT = 4;
 /** The distance between two samples, less what drift could cover in the time between them. */
 function computeNetMovementM(from: Sample, to: Sample): number {
   return getDistanceM(from, to) - (MAX_DRIFT_SPEED_MPS * (to.timeMs - from.timeMs)) / 1000;
+}
+
+/** Counts the turns of more than 90 degrees, by the law of cosines. */
+function countReversals(samples: readonly Sample[]): number {
+  return samples.filter((middle, index) => {
+    const before = samples[index - 1];
+    const after = samples[index + 1];
+    if (!before || !after) return false;
+    return (
+      getDistanceM(before, after) < Math.hypot(getDistanceM(before, middle), getDistanceM(middle, after))
+    );
+  }).length;
 }
 
 function findHighestScoring(
@@ -61,6 +77,7 @@ export class SlowStretch {
     const radiusM = this.getDriftRadiusM();
     const distanceM = getDistanceM(this.anchor, this.newest);
     if (distanceM < radiusM) return false;
+    if (distanceM < NOISY_ERROR_FACTOR * this.getPositionErrorM() && this.isNoisy()) return false;
     if (distanceM >= radiusM * MAX_DRIFT) return true;
     return computeNetMovementM(this.findDeparture(), this.newest) >= radiusM * MIN_NET_MOVEMENT;
   }
@@ -87,14 +104,22 @@ export class SlowStretch {
     });
   }
 
-  /** How far drift could reach. A jump that the device's speed does not explain shows that it reaches further. */
-  private getDriftRadiusM(): number {
+  private isNoisy(): boolean {
+    return countReversals([this.anchor, ...this.samples]) > this.samples.length * MIN_NOISY_REVERSAL_SHARE;
+  }
+
+  /** A jump that the device's speed does not explain shows that the error exceeds the accuracy. */
+  private getPositionErrorM(): number {
     const accuracyM = Math.max(
       this.anchor.accuracyM ?? ASSUMED_ACCURACY_M,
       this.newest.accuracyM ?? ASSUMED_ACCURACY_M,
     );
-    const radiusM = (DRIFT_RADIUS_PER_ACCURACY * accuracyM) / (this.isConfirmedByDevice ? 2 : 1);
-    return Math.max(MIN_DRIFT_RADIUS_M, radiusM) + this.largestJumpM;
+    return (DRIFT_RADIUS_PER_ACCURACY * accuracyM) / (this.isConfirmedByDevice ? 2 : 1) + this.largestJumpM;
+  }
+
+  /** How far drift could reach. */
+  private getDriftRadiusM(): number {
+    return Math.max(MIN_DRIFT_RADIUS_M + this.largestJumpM, this.getPositionErrorM());
   }
 
   /** A smaller detour is taken for noise. */

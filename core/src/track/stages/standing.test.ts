@@ -23,6 +23,28 @@ test.each([0, null])('20 minutes of drift with speed %s add under 40 m', (speedM
   }
 });
 
+test.each([0, null])('drift of twice the reported accuracy with speed %s adds under 40 m', (speedMps) => {
+  for (let seed = 1; seed <= 20; seed += 1) {
+    const parked = overrideFixes(PARKED, { speedMps, accuracyM: 5 });
+    // 7 m on each axis is 10 m in the plane.
+    expect(getStats(addNoise(parked, { sigmaM: 7, correlation: 0.97, seed })).distanceM).toBeLessThan(40);
+  }
+});
+
+test('a 100 m walk after ten minutes of standing counts', () => {
+  const fixes = createFixes([
+    { seconds: 600, speedMps: 0 },
+    { seconds: 80, speedMps: 1.25 },
+  ]);
+  expect(getDistanceError(addNoise(fixes), 100)).toBeLessThan(0.1);
+});
+
+test('a 500 m walk with 6 m of noise is within 15 percent', () => {
+  const walk = createFixes([{ seconds: 400, speedMps: 1.25 }], { accuracyM: 10 });
+  for (const seed of SEEDS)
+    expect(getDistanceError(addNoise(walk, { sigmaM: 6, seed }), 500)).toBeLessThan(0.15);
+});
+
 test.each([6, 40])('a parked position that flips by %d m adds nothing', (distanceM) => {
   const fixes = PARKED.map((fix, index) => moveFix(fix, (index % 2) * distanceM));
   expect(getStats(fixes).distanceM).toBe(0);
