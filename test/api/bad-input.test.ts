@@ -74,6 +74,13 @@ describe('leaves stored data unchanged', () => {
     );
   });
 
+  test.each([{ scope: 'x' }, { cursor: 'x' }])(
+    'the feed rejects an unknown token before %o',
+    async (query) => {
+      await expectError(await createTestApi(backend.url, 'unknown').sendRequest('getFeed', { query }), 401);
+    },
+  );
+
   test.each(inputEndpointNames)('%s rejects invalid values in each field', async (name) => {
     for (const target of listFields(name)) {
       for (const value of target.part === 'body' ? INVALID_VALUES : INVALID_TEXTS) {

@@ -10,13 +10,13 @@ const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
-  .max(LIMITS.emailLength)
+  .max(LIMITS.emailLength, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
 const signInCodeSchema = z
   .string(CODE_MESSAGE)
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/);
+  .regex(/^\d{6}$/, CODE_MESSAGE);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeVerificationSchema = z.object({ email: emailSchema, code: signInCodeSchema });

@@ -4,6 +4,10 @@ export const idSchema = z.guid('That is not a valid id.').toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const userIdParamsSchema = z.object({ userId: idSchema });
 
+export function createIdListSchema(maxCount: number, tooManyMessage: string) {
+  return z.array(idSchema, 'That is not a list of ids.').max(maxCount, tooManyMessage);
+}
+
 // PostgreSQL rejects a UTC offset of 16 hours or more, and a very long fraction.
 const UNSTORABLE_TIME = /[+-](1[6-9]|2\d):\d\d$|\.\d{10}/;
 
@@ -12,11 +16,18 @@ export const timestampSchema = z.iso
   .refine((value) => value >= '1970' && value < '2200', 'The time must be between the years 1970 and 2199.')
   .refine((value) => !UNSTORABLE_TIME.test(value), 'Give the time in ISO 8601 form.');
 
-export const latitudeSchema = z.number('Latitude must be between -90 and 90.').min(-90).max(90);
-export const longitudeSchema = z.number('Longitude must be between -180 and 180.').min(-180).max(180);
+/** Both bounds are inclusive. zod applies a message only to the check that it is passed to. */
+export function createRangeSchema(minimum: number, maximum: number, message: string) {
+  return z.number(message).min(minimum, message).max(maximum, message);
+}
+
+export const latitudeSchema = createRangeSchema(-90, 90, 'Latitude must be between -90 and 90.');
+export const longitudeSchema = createRangeSchema(-180, 180, 'Longitude must be between -180 and 180.');
+
+export const INVALID_CURSOR_MESSAGE = 'That page marker is not valid.';
 
 export const pageQuerySchema = z.object({
-  cursor: z.string('That page marker is not valid.').max(200).optional(),
+  cursor: z.string(INVALID_CURSOR_MESSAGE).max(200, INVALID_CURSOR_MESSAGE).optional(),
 });
 
 export interface Page<Item> {

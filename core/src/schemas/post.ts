@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, pageQuerySchema, timestampSchema } from './common';
+import { createIdListSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
 import { bendStatsSchema, ridePhotoSchema, thumbnailRouteSchema } from './ride';
 import { createTextSchema } from './text';
 import { riderSummarySchema } from './user';
@@ -18,11 +18,11 @@ export const postInputSchema = z.object({
   rideId: idSchema,
   caption: createTextSchema('Caption', LIMITS.captionLength).default(''),
   visibility: visibilitySchema,
-  photoIds: z
-    .array(idSchema)
-    .max(LIMITS.photosPerRide, `A post can have at most ${LIMITS.photosPerRide} photos.`)
-    .default([]),
-  hideEnds: z.boolean().default(true),
+  photoIds: createIdListSchema(
+    LIMITS.photosPerRide,
+    `A post can have at most ${LIMITS.photosPerRide} photos.`,
+  ).default([]),
+  hideEnds: z.boolean('Hide start and finish must be on or off.').default(true),
 });
 export type PostInput = z.infer<typeof postInputSchema>;
 

@@ -1,19 +1,28 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, latitudeSchema, longitudeSchema, pageQuerySchema, timestampSchema } from './common';
+import {
+  createRangeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
 import { createOptionalTextSchema, createRequiredTextSchema } from './text';
 
-const durationSchema = z
-  .number('A ride can last from 0 seconds to a year.')
-  .min(0)
-  .max(LIMITS.rideSeconds)
-  .overwrite(Math.round);
+const SEGMENT_STARTS_MESSAGE = 'Segment starts must be point indexes.';
+
+const durationSchema = createRangeSchema(
+  0,
+  LIMITS.rideSeconds,
+  'A ride can last from 0 seconds to a year.',
+).overwrite(Math.round);
 
 // Truncated first, because zod validates every element before it checks an array's length.
 const segmentStartsSchema = z.preprocess(
   (starts: number[]) => (Array.isArray(starts) ? starts.slice(0, LIMITS.rideSegments + 1) : starts),
   z
-    .array(z.int('Segment starts must be point indexes.').min(0))
+    .array(z.int(SEGMENT_STARTS_MESSAGE).min(0, SEGMENT_STARTS_MESSAGE), SEGMENT_STARTS_MESSAGE)
     .max(LIMITS.rideSegments, `A ride can have at most ${LIMITS.rideSegments} segments.`),
 );
 
@@ -32,14 +41,15 @@ export const rideInputSchema = editableRideSchema.extend({
   endedAt: timestampSchema,
   movingSeconds: durationSchema,
   elapsedSeconds: durationSchema.optional().describe('Excludes pauses. Defaults to endedAt minus startedAt.'),
-  maxSpeedMps: z
-    .number(`Top speed must be between 0 and ${LIMITS.speedMps} m/s.`)
-    .min(0)
-    .max(LIMITS.speedMps),
+  maxSpeedMps: createRangeSchema(
+    0,
+    LIMITS.speedMps,
+    `Top speed must be between 0 and ${LIMITS.speedMps} m/s.`,
+  ),
   polyline: z.string('The route must be an encoded polyline.'),
   segmentStarts: segmentStartsSchema.default([0]),
-  timeStream: z.string().nullish(),
-  speedStream: z.string().nullish(),
+  timeStream: z.string('The times must be an encoded stream.').nullish(),
+  speedStream: z.string('The speeds must be an encoded stream.').nullish(),
   isImported: z
     .boolean('isImported must be true or false.')
     .optional()

@@ -10,20 +10,22 @@ import {
 
 export const MIN_SEARCH_LENGTH = 2;
 
+const HANDLE_MESSAGE = 'A handle is 3 to 20 letters, digits or underscores.';
+
 const stripAtSign = (text: string) => text.replace(/^@/, '');
 
 const handleSchema = z
-  .string('A handle is 3 to 20 letters, digits or underscores.')
+  .string(HANDLE_MESSAGE)
   .trim()
   .toLowerCase()
   .overwrite(stripAtSign)
-  .regex(/^[a-z0-9_]{3,20}$/);
+  .regex(/^[a-z0-9_]{3,20}$/, HANDLE_MESSAGE);
 
 export const profileInputSchema = z.object({
   handle: handleSchema,
-  displayName: createRequiredTextSchema('Name', LIMITS.displayNameLength),
+  displayName: createRequiredTextSchema('Name', LIMITS.displayNameLength, 'singleLine'),
   bio: createOptionalTextSchema('Bio', LIMITS.bioLength),
-  homeRegion: createOptionalTextSchema('Home region', LIMITS.homeRegionLength),
+  homeRegion: createOptionalTextSchema('Home region', LIMITS.homeRegionLength, 'singleLine'),
   ridingSince: createYearSchema('Riding since', 1900, () => new Date().getFullYear()).nullish(),
   avatarImageId: idSchema.nullish(),
 });

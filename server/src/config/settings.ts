@@ -1,14 +1,20 @@
 import * as z from 'zod';
 
+const PORT_MESSAGE = 'must be an integer from 0 to 65535';
+
+function createIntegerSchema(minimum: number, message = `must be an integer of ${minimum} or more`) {
+  return z.coerce.number(message).int(message).min(minimum, message);
+}
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.string('must be a postgres:// URL').regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string('must be an e-mail address').includes('@'),
-  MEDIA_DIR: z.string('must be a directory path').min(1),
-  HOST: z.string('must be a host name or IP address').min(1).default('127.0.0.1'),
-  PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXY_COUNT: z.coerce.number('must be an integer of 0 or more').int().min(0).default(0),
-  WRITES_PER_MINUTE: z.coerce.number('must be an integer of 200 or more').int().min(200).default(1200),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
+  MEDIA_DIR: z.string(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: createIntegerSchema(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE).default(3000),
+  TRUSTED_PROXY_COUNT: createIntegerSchema(0).default(0),
+  WRITES_PER_MINUTE: createIntegerSchema(200).default(1200),
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   LOG_LEVEL: z
     .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')

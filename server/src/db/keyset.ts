@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@bendline/core/limits';
-import { idSchema, type Page } from '@bendline/core/schemas/common';
+import { idSchema, INVALID_CURSOR_MESSAGE, type Page } from '@bendline/core/schemas/common';
 import * as z from 'zod';
 import { createFieldError } from '../api-error';
 
@@ -43,7 +43,7 @@ export const timeKeySchema = z
 /** `keysSchema` is a tuple with one schema per key. Throws a 400 for a malformed `cursor`. */
 export function parseCursor<Keys>(cursor: string, keysSchema: z.ZodType<Keys>): Keys {
   const result = keysSchema.safeParse(cursor.split(KEY_SEPARATOR));
-  if (!result.success) throw createFieldError('cursor', 'That page marker is not valid.');
+  if (!result.success) throw createFieldError('cursor', INVALID_CURSOR_MESSAGE);
   return result.data;
 }
 

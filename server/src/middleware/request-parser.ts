@@ -41,6 +41,8 @@ export async function parseRequest<E extends Endpoint>(
   return {
     params: endpoint.params?.parse(request.params),
     query: endpoint.query?.parse(request.query),
-    body: endpoint.body?.parse(await readBody(endpoint, request, response)),
+    body: endpoint.body?.parse(await readBody(endpoint, request, response), {
+      error: () => "That request couldn't be read.",
+    }),
   } as ParsedRequest<E>;
 }

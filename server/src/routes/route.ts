@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointResponse, ParsedRequest } from '@bendline/core/api/endpoint';
 import type { Request, Response } from 'express';
+import { ZodError } from 'zod';
 import { ApiError } from '../api-error';
 import { readTokenHash } from '../middleware/bearer-token';
 import { parseRequest } from '../middleware/request-parser';
@@ -82,9 +83,15 @@ export function defineSingleQueryRoute<E extends Endpoint & { method: 'get' }>(
     endpoint,
     async handleRequest(parts, request, response) {
       const tokenHash = readTokenHash(request);
-      const input = await parseRequest(endpoint, request, response);
-      const json = await handler(parts, { ...input, tokenHash });
-      response.setHeader('Content-Type', 'application/json; charset=utf-8').end(json);
+      try {
+        const input = await parseRequest(endpoint, request, response);
+        const json = await handler(parts, { ...input, tokenHash });
+        response.setHeader('Content-Type', 'application/json; charset=utf-8').end(json);
+      } catch (error) {
+        // As on every other route, an invalid token takes precedence over invalid input.
+        if (error instanceof ZodError || error instanceof ApiError) await requireSession(parts, tokenHash);
+        throw error;
+      }
     },
   };
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@bendline/core/limits';
-import type { Bike, BikeInput, BikeUpdate } from '@bendline/core/schemas/bike';
+import { FULL_GARAGE_MESSAGE, type Bike, type BikeInput, type BikeUpdate } from '@bendline/core/schemas/bike';
 import type { Page } from '@bendline/core/schemas/common';
 import { ApiError, createFieldError, createNotFoundError } from '../api-error';
 import * as bikeDb from '../db/bike.db';
@@ -50,7 +50,7 @@ export function createBike({ database }: ServerParts, ownerId: string, input: Bi
     if (bikeIds.includes(input.id)) return getOwnBike(transaction, ownerId, input.id);
     await rejectDeletedId(transaction, ownerId, input.id, 'bike');
     if (bikeIds.length >= LIMITS.bikesPerRider) {
-      throw new ApiError(400, 'limit_reached', `A garage can hold at most ${LIMITS.bikesPerRider} bikes.`);
+      throw new ApiError(400, 'limit_reached', FULL_GARAGE_MESSAGE);
     }
 
     await bikeDb.insertBike(transaction, ownerId, input);
