@@ -64,6 +64,14 @@ describe('with no build settings', () => {
         'tools:node': 'remove',
       });
     });
+
+    // These rules include only shared preferences.
+    test('backups leave out the ride database and photos', () => {
+      expect(config._internal.modResults.android.manifest.manifest.application[0].$).toMatchObject({
+        'android:fullBackupContent': '@xml/secure_store_backup_rules',
+        'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+      });
+    });
   } else {
     const getInfoPlist = () => config._internal.modResults.ios.infoPlist;
 
@@ -77,6 +85,13 @@ describe('with no build settings', () => {
         expect(getInfoPlist()[`NS${name}UsageDescription`]).toMatch(/^Bendline /);
       },
     );
+
+    test('the module that excludes rides and photos from backups is linked', () => {
+      const { modules } = runJsonCommand('expo/bin/autolinking', ['resolve', '--platform', 'apple']);
+      expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain(
+        'BackupExclusionSubscriber',
+      );
+    });
 
     test('Info.plist does not ask for the microphone', () => {
       expect(getInfoPlist()).not.toHaveProperty('NSMicrophoneUsageDescription');

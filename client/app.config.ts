@@ -56,7 +56,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // Its Android backup rules include only shared preferences. modules/backup-exclusion covers iOS.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_BACKGROUND },

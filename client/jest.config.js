@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@shopify',
+  'flatbush',
+  'flatqueue',
 ];
 
 function createProject(platform) {

@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { createLocalDatabase, type SqliteConnection } from '../../client/src/db/local-database';
 import { MIGRATIONS } from '../../client/src/db/migrations';
 import { createRecorder, type Recorder } from '../../client/src/features/record/engine/recorder';
+import { createPhotoFiles } from '../../client/src/features/rides/store/photo-files';
+import type { CrashReporter } from '../../client/src/services/crash-reporter';
 import type { FileService } from '../../client/src/services/files';
 import type { ImagePickerService, PickedImage } from '../../client/src/services/image-picker';
 import type { LocationAccess, LocationService } from '../../client/src/services/location';
@@ -22,13 +24,18 @@ function createAppProcess(accountId: string | null, isInForeground: boolean) {
 export class RecorderDevice {
   nowMs = START_TIME_MS;
   access: LocationAccess = { foreground: 'granted', background: 'granted', isPrecise: true, isEnabled: true };
+  /** How far the phone's clock is ahead of the fixes' times. */
+  clockOffsetMs = 0;
   isDiskFull = false;
+  isDatabaseLocked = false;
   isBackgroundTaskRunning = false;
   pendingImage: PickedImage | null = null;
   readonly fileNames = new Set<string>();
   readonly reportedOperations: string[] = [];
   private appProcess = createAppProcess(null, true);
   private idCount = 0;
+
+  readonly database = createLocalDatabase(async () => this.openConnection(), MIGRATIONS);
 
   readonly location: LocationService = {
     getAccess: async () => this.access,
@@ -44,7 +51,7 @@ export class RecorderDevice {
     stopBackgroundUpdates: async () => void (this.isBackgroundTaskRunning = false),
   };
 
-  private readonly files = {
+  readonly files = {
     copyFile: async (_sourceUri: string, name: string) => {
       this.assertDiskSpace();
       this.fileNames.add(name);
@@ -69,14 +76,17 @@ export class RecorderDevice {
   launchApp({ accountId = 'ada' as string | null, isInForeground = true } = {}): Recorder {
     this.appProcess = createAppProcess(accountId, isInForeground);
     const { sessionState, foregroundState } = this.appProcess;
+    const crashReporter: CrashReporter = {
+      reportError: (_error, operation) => void this.reportedOperations.push(operation),
+    };
     return createRecorder({
-      database: createLocalDatabase(async () => this.openConnection(), MIGRATIONS),
+      database: this.database,
       location: this.location,
-      files: this.files,
+      photoFiles: createPhotoFiles(this.database, this.files, crashReporter),
       imagePicker: this.imagePicker,
       sessionState,
       createId: () => `id-${(this.idCount += 1)}`,
-      crashReporter: { reportError: (_error, operation) => void this.reportedOperations.push(operation) },
+      crashReporter,
       system: {
         getCurrentTimeMs: () => this.nowMs,
         isInForeground: foregroundState.getState,
@@ -96,7 +106,8 @@ export class RecorderDevice {
 
   /** Sets the clock to the last fix's time, and delivers the batch to whatever is listening. */
   async deliverBatch(fixes: Fix[]) {
-    this.nowMs = fixes.at(-1)?.timeMs ?? this.nowMs;
+    const lastFix = fixes.at(-1);
+    if (lastFix) this.nowMs = lastFix.timeMs + this.clockOffsetMs;
     const { foregroundState, positionWatchers, backgroundHandler } = this.appProcess;
     if (foregroundState.getState()) positionWatchers.forEach((watcher) => fixes.forEach(watcher));
     if (this.isBackgroundTaskRunning) await backgroundHandler(fixes);
@@ -115,6 +126,7 @@ export class RecorderDevice {
     return {
       execAsync: (sql) => this.connection.execAsync(sql),
       getAllAsync: (sql, values) => {
+        if (this.isDatabaseLocked) throw new Error('database is locked');
         if (sql.startsWith('INSERT')) this.assertDiskSpace();
         return this.connection.getAllAsync(sql, values);
       },

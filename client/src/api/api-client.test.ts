@@ -52,3 +52,8 @@ it("treats a proxy's 502 page as retryable", async () => {
   const { api } = await createClientForReply(502, '<html>Bad Gateway</html>');
   expect(await api.getAccount().catch(isRetryableError)).toBe(true);
 });
+
+it("treats a proxy's 413 page as a refusal, which the upload queue does not repeat forever", async () => {
+  const { api } = await createClientForReply(413, '<html>Request Entity Too Large</html>');
+  await expect(api.getAccount()).rejects.toMatchObject({ status: 413 });
+});

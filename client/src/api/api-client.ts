@@ -49,6 +49,11 @@ function throwConnectionError(error: unknown): never {
 function parseErrorReply({ status, data }: AxiosResponse<unknown>): ApiError | ConnectionError {
   const body = errorBodySchema.safeParse(data);
   if (body.success) return new ApiError(status, body.data);
+  if (status === 413)
+    return new ApiError(status, {
+      code: 'too_large',
+      message: 'This is too large for the server to accept.',
+    });
   const isGatewayError = status >= 500 && status <= 504;
   return isGatewayError
     ? new ApiError(status, {

@@ -1,30 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { matchQuery, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { truncatePages } from './page-limit';
 import { queryKeys } from './query-keys';
 
 const CACHE_FORMAT_VERSION = 1;
-/** The cache is one AsyncStorage row, and Android cannot read a row larger than 2 MB. */
-const MAX_PERSISTED_PAGE_COUNT = 3;
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'bendline.queries',
   throttleTime: 500,
 });
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
-function truncatePages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-  };
-}
 
 /** Restores the offline queries of `userId` and keeps them stored. The returned function stops and erases them. */
 export async function startQueryPersistence(
@@ -45,6 +32,7 @@ export async function startQueryPersistence(
     maxAge: Infinity,
     buster: `${CACHE_FORMAT_VERSION}:${userId}`,
     dehydrateOptions: {
+      // The cache is one AsyncStorage row, and Android cannot read a row larger than 2 MB.
       serializeData: truncatePages,
       // A restored mutation has no mutationFn, and would block later mutations in its scope.
       shouldDehydrateMutation: () => false,

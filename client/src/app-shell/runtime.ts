@@ -1,12 +1,16 @@
+import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createApiClient } from '../api/api-client';
 import { createQueryClient } from '../api/query-client';
 import { startQueryPersistence } from '../api/query-persistence';
-import { createLocalDatabase } from '../db/local-database';
+import { createLocalDatabase, eraseDeletedRows } from '../db/local-database';
 import { MIGRATIONS } from '../db/migrations';
-import { createSessionStore } from '../features/auth/session-store';
-import { useSettings } from '../features/settings/settings-store';
+import { createSessionCleanup } from '../features/auth/session-cleanup';
+import { createSessionStore, type Session } from '../features/auth/session-store';
+import { createRecorder } from '../features/record/engine/recorder';
+import { createRouteFollower } from '../features/routes/route-follower';
+import { deleteAccountSettings, useSettings } from '../features/settings/settings-store';
 import { invalidateRideQueries, invalidateServerQueries } from '../features/sync/query-invalidation';
 import { createRideSync } from '../features/sync/ride-sync';
 import type { Services } from '../services/services';
@@ -19,27 +23,20 @@ export function createRuntime(services: Services) {
   // By default expo-sqlite shares the connection, also with its inspector, outside the database's lock.
   const openConnection = () => openDatabaseAsync('bendline.db', { useNewConnection: true });
   const database = createLocalDatabase(openConnection, MIGRATIONS);
-
+  const sessionStore = createSessionStore(services.secrets, { switchAccount, prepareSignOut });
   let eraseQueryCache: (() => Promise<void>) | undefined;
-  const sessionStore = createSessionStore(services.secrets, async (userId) => {
-    if (eraseQueryCache)
-      await Promise.all([eraseQueryCache(), Image.clearMemoryCache(), Image.clearDiskCache()]);
-    eraseQueryCache = userId ? await startQueryPersistence(queryClient, userId) : undefined;
-  });
-
-  function handleUnauthorized(rejectedToken: string) {
-    if (sessionStore.getSession()?.token === rejectedToken) void sessionStore.clearSession();
-  }
 
   const apiOptions = { apiUrl: services.apiUrl, onUnauthorized: handleUnauthorized };
   const api = createApiClient({ ...apiOptions, getToken: () => sessionStore.getSession()?.token });
+  const createApi = (token: string) => createApiClient({ ...apiOptions, getToken: () => token });
+  const sessionCleanup = createSessionCleanup({ ...services, createApi, deleteLocalData });
 
-  const { rideStore, uploadQueue, rideDownloader } = createRideSync({
+  const { rideStore, uploadQueue, rideDownloader, photoFiles } = createRideSync({
     ...services,
     database,
     getSession: sessionStore.getSession,
     watchSession: sessionStore.state.subscribe,
-    createApi: (token) => createApiClient({ ...apiOptions, getToken: () => token }),
+    createApi,
     onJobCompleted(job, result) {
       // The query cache belongs to the signed-in account, which can change while a job is in flight.
       if (job.accountId === sessionStore.getSession()?.userId)
@@ -48,18 +45,60 @@ export function createRuntime(services: Services) {
   });
   rideStore.watchChanges((rideIds) => invalidateRideQueries(queryClient, rideIds));
 
+  const dependencies = { ...services, database, photoFiles, sessionState: sessionStore.state };
+  const recorder = createRecorder({ ...dependencies, createId: randomUUID });
+  const routeFollower = createRouteFollower(dependencies, recorder);
+
+  /** Loads what the first paint needs, without using the network. */
+  async function loadStoredState(): Promise<void> {
+    await Promise.all([useSettings.persist.rehydrate(), sessionStore.restoreSession()]);
+  }
+
+  async function switchAccount(userId: string | null): Promise<void> {
+    if (eraseQueryCache)
+      await Promise.all([eraseQueryCache(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+    eraseQueryCache = userId ? await startQueryPersistence(queryClient, userId) : undefined;
+  }
+
+  async function prepareSignOut(session: Session): Promise<void> {
+    await sessionCleanup.revokeToken(session);
+    services.files.deleteTemporaryFiles?.();
+  }
+
+  function handleUnauthorized(rejectedToken: string): void {
+    if (sessionStore.getSession()?.token === rejectedToken) void sessionStore.clearSession();
+  }
+
+  async function deleteLocalData(userId: string): Promise<void> {
+    await loadStoredState();
+    // The session goes first, so that no screen or upload writes the account's data again.
+    if (sessionStore.getSession()?.userId === userId) await sessionStore.clearSession();
+    deleteAccountSettings(userId);
+    await recorder.deleteAccountData(userId);
+    await routeFollower.stopFollowing(userId);
+    await rideStore.deleteAccountData(userId);
+    await eraseDeletedRows(database);
+    services.files.deleteTemporaryFiles?.();
+  }
+
+  const runPendingCleanups = () => void sessionCleanup.runPendingCleanups();
+  services.network.watchConnectivity(runPendingCleanups);
+  services.system.watchForeground(runPendingCleanups);
+  sessionStore.state.subscribe(runPendingCleanups);
+  // The route follower and the upload queue need the session on a headless start too.
+  loadStoredState().catch((error: unknown) => services.crashReporter.reportError(error, 'load-stored-state'));
+
   return {
     services,
     queryClient,
-    database,
     sessionStore,
+    sessionCleanup,
     api,
     rideStore,
     uploadQueue,
     rideDownloader,
-    /** Loads what the first paint needs, without using the network. */
-    async loadStoredState() {
-      await Promise.all([useSettings.persist.rehydrate(), sessionStore.restoreSession()]);
-    },
+    recorder,
+    routeFollower,
+    loadStoredState,
   };
 }

@@ -1,11 +1,14 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { openNodeSqlite } from '../../../test/support/node-sqlite';
-import { createLocalDatabase } from './local-database';
+import { createLocalDatabase, eraseDeletedRows } from './local-database';
 
 const CREATE_NOTES = 'CREATE TABLE notes (text TEXT NOT NULL PRIMARY KEY)';
 
-function openConnection() {
-  const connection = openNodeSqlite();
+function openConnection(path?) {
+  const connection = openNodeSqlite(path);
   onTestFinished(() => connection.close());
   return connection;
 }
@@ -79,4 +82,17 @@ describe('overlapping work', () => {
     const write = database.runTransaction((transaction) => insertNote(transaction, 'x'.repeat(100_000)));
     await expect(write).rejects.toThrow('disk is full');
   });
+});
+
+it('erases deleted rows from the database file', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'bendline-database-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const path = join(directory, 'notes.db');
+  const database = openDatabase([CREATE_NOTES], openConnection(path));
+  await insertNote(database, 'garage door '.repeat(1000));
+  await database.query('DELETE FROM notes');
+
+  await eraseDeletedRows(database);
+
+  expect((await readFile(path)).includes('garage door')).toBe(false);
 });

@@ -75,3 +75,9 @@ export function createLocalDatabase(
       ),
   };
 }
+
+/** Deleted rows otherwise stay readable in the file's free pages and in its write-ahead log. */
+export async function eraseDeletedRows(database: Queryable) {
+  await database.query('VACUUM');
+  await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+}

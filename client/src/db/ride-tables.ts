@@ -36,7 +36,7 @@ export const RIDE_TABLES = `
   );
   CREATE INDEX ride_photos_by_file ON ride_photos (file_name) WHERE file_name IS NOT NULL;
 
-  -- Every file that the ride store owns. One that no photo refers to is deleted, also after a crash.
+  -- Every photo file. One that no saved or unsaved ride refers to is deleted, also after a crash.
   CREATE TABLE ride_files (name TEXT PRIMARY KEY);
 
   -- ride_id is no foreign key, because a deleteRide job outlives its ride.

@@ -14,6 +14,8 @@ export interface FileService {
   listFileNames(): Promise<string[]>;
   /** Does nothing if the file is missing. */
   deleteFile(name: string): Promise<void>;
+  /** Deletes exported files and the pickers' copies, on a device that keeps them. */
+  deleteTemporaryFiles?(): void;
   createJpegUploadPart(uri: string): Promise<UploadPart>;
   /** Opens the system document picker. Empty if cancelled. */
   pickFiles(): Promise<PickedFile[]>;

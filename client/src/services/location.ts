@@ -20,7 +20,10 @@ export interface LocationService {
   watchPosition(onFix: (fix: Fix) => void): Promise<Unsubscribe>;
   /** Sets the receiver of background batches. Call it at start-up: batches can arrive with no UI mounted. */
   setBackgroundHandler(handler: (fixes: Fix[]) => Promise<void>): void;
-  /** Starts background delivery and the "Ride in progress" notification. Calling it again restarts both. */
+  /**
+   * Starts background delivery and the "Ride in progress" notification. Calling it again restarts both.
+   * Android does either only in the foreground: a start waits for it, and a restart is skipped.
+   */
   startBackgroundUpdates(): Promise<void>;
   /** Does nothing when background delivery is not running. */
   stopBackgroundUpdates(): Promise<void>;

@@ -1,10 +1,13 @@
 import type { Unsubscribe } from './subscription';
 
+/** `app` holds this app's permissions, and `location` the device-wide location switch. */
+export type SettingsPage = 'app' | 'location';
+
 export interface SystemService {
   /** The clock that stamps fixes. Ride timing uses it instead of `Date.now()`. */
   getCurrentTimeMs(): number;
   isInForeground(): boolean;
   watchForeground(listener: (isInForeground: boolean) => void): Unsubscribe;
-  /** Opens this app's page in the system settings. */
-  openSettings(): Promise<void>;
+  /** Opens the system settings. `page` defaults to 'app'. */
+  openSettings(page?: SettingsPage): Promise<void>;
 }

@@ -32,6 +32,8 @@ it.each([
   ['a namespace prefix', timedFile.replace(/<(\/?)(\w)/g, '<$1gpx:$2').replace('xmlns=', 'xmlns:gpx=')],
   ['a name in CDATA', timedFile.replace('Passo Gardena', '<![CDATA[ Passo\n Gardena ]]>')],
   ['times with an offset', timedFile.replaceAll('T09:', 'T11:').replaceAll('.000Z', '.000000+02:00')],
+  ['times with an offset without a colon', timedFile.replaceAll('T09:', 'T11:').replaceAll('.000Z', '+0200')],
+  ['times with an offset in hours', timedFile.replaceAll('T09:', 'T11:').replaceAll('.000Z', '.0+02')],
   ['times without a zone', timedFile.replaceAll('.000Z', '')],
   ['an empty segment', timedFile.replace('<trkseg>', '<trkseg/><trkseg>')],
   ['a route beside the track', timedFile.replace('<trk>', `${createRouteXml(points.slice(0, 3))}<trk>`)],
@@ -115,4 +117,8 @@ it('rejects a file that is cut off at any position', async () => {
     await expect(importGpx(timedFile.slice(0, length))).rejects.toThrow(GpxError);
   });
   await fc.assert(property, { seed: 12, numRuns: 500 });
+});
+
+it('offers no ride for a year that the server refuses', async () => {
+  expect((await importGpx(timedFile.replaceAll('2026-', '2226-'))).ride).toBeNull();
 });

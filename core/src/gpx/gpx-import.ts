@@ -10,6 +10,9 @@ import { GpxError } from './gpx-error';
 import { readGpx, type GpxDocument, type GpxLine, type GpxPoint, type ProgressCallback } from './gpx-reader';
 import { GPX_CREATOR } from './gpx-writer';
 
+/** The server accepts rides from 1970 until this time. */
+const MAX_TIME_MS = Date.UTC(2200, 0, 1);
+
 export interface ImportedRide extends Track {
   startedAtMs: number;
   endedAtMs: number;
@@ -42,7 +45,9 @@ function selectLine({ track, route, waypointCount }: GpxDocument): GpxLine {
 
 function convertToFixes(points: readonly GpxPoint[]): Fix[] {
   return points.flatMap(({ lat, lng, timeMs, speedMps }) =>
-    timeMs === null || timeMs < 0 ? [] : { lat, lng, timeMs, speedMps, accuracyM: null, headingDeg: null },
+    timeMs === null || timeMs < 0 || timeMs >= MAX_TIME_MS
+      ? []
+      : { lat, lng, timeMs, speedMps, accuracyM: null, headingDeg: null },
   );
 }
 

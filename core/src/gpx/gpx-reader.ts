@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { GpxError } from './gpx-error';
 
 const CHUNK_LENGTH = 64 * 1024;
-const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d{1,3})?)\d*(Z|[+-]\d\d:?\d\d)?$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d)(?:\.(\d+))?(?:Z|([+-]\d\d):?(\d\d)?)?$/;
 const NOT_GPX_MESSAGE = "This isn't a GPX file, or it isn't saved as UTF-8.";
 
 export interface GpxPoint extends Coordinate {
@@ -35,8 +35,11 @@ const parseDecimal = (text = '') => (text.trim() === '' ? NaN : Number(text));
 
 /** GPX times are UTC, so a time without an offset is not read as local. */
 function parseTimeMs(text: string): number | null {
-  const [, date, time, offset = 'Z'] = ISO_TIME.exec(text.trim()) ?? [];
-  const timeMs = Date.parse(`${date}T${time}${offset}`);
+  const [, date, time, fraction = '', offsetHours = '+00', offsetMinutes = '00'] =
+    ISO_TIME.exec(text.trim()) ?? [];
+  // ECMAScript defines Date.parse only for exactly this form; engines differ on others.
+  const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
+  const timeMs = Date.parse(`${date}T${time}.${milliseconds}${offsetHours}:${offsetMinutes}`);
   return Number.isNaN(timeMs) ? null : timeMs;
 }
 

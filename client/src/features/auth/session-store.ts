@@ -11,11 +11,14 @@ export type Session = SignInResult;
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-/** `switchAccount` runs before subscribers see a different user, so they never see the previous one's data. */
-export function createSessionStore(
-  secrets: SecretStore,
-  switchAccount: (userId: string | null) => Promise<void>,
-) {
+interface SessionHooks {
+  /** Runs before subscribers see a different user, so they never see the previous one's data. */
+  switchAccount: (userId: string | null) => Promise<void>;
+  /** Runs when the rider signs out, but not for a 401. */
+  prepareSignOut: (session: Session) => Promise<void>;
+}
+
+export function createSessionStore(secrets: SecretStore, { switchAccount, prepareSignOut }: SessionHooks) {
   const state = createStore<{ session: Session | null }>(() => ({ session: null }));
   const mutex = new Mutex();
 
@@ -27,6 +30,14 @@ export function createSessionStore(
     state.setState({ session });
   }
 
+  /** Forgets the session. Recordings and queued uploads stay, keyed by account. */
+  function clearSession() {
+    return mutex.runExclusive(async () => {
+      await secrets.deleteSecret(SESSION_SECRET_KEY);
+      await publishSession(null);
+    });
+  }
+
   return {
     state,
     getSession: () => state.getState().session,
@@ -34,6 +45,7 @@ export function createSessionStore(
     /** Rejects, without signing out, if the secret store cannot be read. */
     restoreSession: () =>
       mutex.runExclusive(async () => {
+        if (state.getState().session) return;
         // The iOS keychain survives an uninstall; AsyncStorage does not.
         if ((await AsyncStorage.getItem(INSTALL_MARKER_KEY)) === null) {
           await secrets.deleteSecret(SESSION_SECRET_KEY);
@@ -49,11 +61,12 @@ export function createSessionStore(
         await publishSession(session);
       }),
 
-    /** Signs out on this phone. Recordings and queued uploads stay, keyed by account. */
-    clearSession: () =>
-      mutex.runExclusive(async () => {
-        await secrets.deleteSecret(SESSION_SECRET_KEY);
-        await publishSession(null);
-      }),
+    clearSession,
+
+    async signOut() {
+      const { session } = state.getState();
+      if (session) await prepareSignOut(session);
+      await clearSession();
+    },
   };
 }

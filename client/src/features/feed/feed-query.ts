@@ -1,17 +1,12 @@
 import type { FeedScope } from '@bendline/core/schemas/post';
-import { infiniteQueryOptions, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import { infiniteQueryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../../api/api-client';
+import { isWithinPageLimit } from '../../api/page-limit';
 import { queryKeys } from '../../api/query-keys';
-
-const MAX_AUTO_REFETCH_PAGE_COUNT = 3;
 
 type FeedApi = Pick<ApiClient, 'getFeed'>;
 
 /** A refetch requests every loaded page, so a feed that is scrolled far down waits for `refreshFeed`. */
-function canAutoRefetch(data: InfiniteData<unknown> | undefined): boolean {
-  return (data?.pages.length ?? 0) <= MAX_AUTO_REFETCH_PAGE_COUNT;
-}
-
 export function createFeedQueryOptions(api: FeedApi, scope: FeedScope) {
   return infiniteQueryOptions({
     queryKey: queryKeys.feed(scope),
@@ -19,16 +14,16 @@ export function createFeedQueryOptions(api: FeedApi, scope: FeedScope) {
     // Null rather than undefined, because page parameters are persisted as JSON.
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchOnWindowFocus: (query) => canAutoRefetch(query.state.data),
-    refetchOnReconnect: (query) => (canAutoRefetch(query.state.data) ? 'always' : false),
-    refetchOnMount: (query) => canAutoRefetch(query.state.data),
+    refetchOnWindowFocus: (query) => isWithinPageLimit(query.state.data),
+    refetchOnReconnect: (query) => (isWithinPageLimit(query.state.data) ? 'always' : false),
+    refetchOnMount: (query) => isWithinPageLimit(query.state.data),
   });
 }
 
 /** Refetches the loaded pages in the background, unless there are too many of them. */
 export async function revalidateFeed(queryClient: QueryClient, scope: FeedScope): Promise<void> {
   const queryKey = queryKeys.feed(scope);
-  if (canAutoRefetch(queryClient.getQueryData(queryKey)))
+  if (isWithinPageLimit(queryClient.getQueryData(queryKey)))
     await queryClient.refetchQueries({ queryKey }, { cancelRefetch: false });
 }
 

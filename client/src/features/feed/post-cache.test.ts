@@ -12,6 +12,7 @@ import { queryKeys } from '../../api/query-keys';
 import { createFeedQueryOptions } from './feed-query';
 import {
   addPublishedPost,
+  invalidatePosts,
   removePost,
   removePostsByAuthor,
   setPostLiked,
@@ -142,4 +143,23 @@ describe('with a fetch in flight', () => {
 
     expect(getCachedIds(queryClient, FRIENDS)).toEqual([post.id]);
   });
+});
+
+test.each([
+  ['a deleted ride', 3, () => invalidatePosts(queryClient)],
+  ['a follow', 3, () => updatePostsAfterFollowChange(queryClient, 'rider', true)],
+  ['an unfollow', 0, () => updatePostsAfterFollowChange(queryClient, 'rider', false)],
+])('%s refetches %d of 25 loaded pages', async (_description, expectedRequestCount, applyChange) => {
+  setCachedPages(
+    queryClient,
+    FRIENDS,
+    Array.from({ length: 25 }, () => [buildPost()]),
+  );
+  const api = { getFeed: vi.fn(async () => ({ items: [buildPost()], nextCursor: 'next' })) };
+  new InfiniteQueryObserver(queryClient, createFeedQueryOptions(api, 'friends')).subscribe(() => undefined);
+
+  applyChange();
+  await vi.waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(api.getFeed).toHaveBeenCalledTimes(expectedRequestCount);
 });

@@ -2,6 +2,7 @@ import type { Page } from '@bendline/core/schemas/common';
 import { postCardSchema, type Post, type PostCard } from '@bendline/core/schemas/post';
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { updateCachedData, updateCachedItems } from '../../api/cache-updates';
+import { isWithinPageLimit, truncatePages } from '../../api/page-limit';
 import { queryKeys } from '../../api/query-keys';
 
 /** The data of `queryKeys.post`. Null marks a post that is deleted or not visible to the viewer. */
@@ -13,6 +14,7 @@ function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]) {
   for (const queryKey of keys) {
     // invalidateQueries does not restart a first fetch, whose response may predate the change.
     void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueriesData({ queryKey }, truncatePages);
     void queryClient.invalidateQueries({ queryKey });
   }
 }
@@ -104,7 +106,10 @@ export function updatePostsAfterFollowChange(
     removeCards(queryClient, queryKeys.feed('friends'), (post) => post.author.id === riderId);
     removePosts(queryClient, (post) => post.author.id === riderId && post.visibility === 'followers');
   }
-  invalidateKeys(queryClient, [queryKeys.feed('friends'), queryKeys.posts]);
+  invalidateKeys(queryClient, [queryKeys.posts]);
+  // After an unfollow the list is already right, so a long one keeps its pages and scroll position.
+  if (isFollowing || isWithinPageLimit(queryClient.getQueryData(queryKeys.feed('friends'))))
+    invalidateKeys(queryClient, [queryKeys.feed('friends')]);
 }
 
 /** Refetches posts after a change whose effect only the server knows, such as deleting a ride. */

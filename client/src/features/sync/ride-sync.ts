@@ -37,5 +37,10 @@ export function createRideSync(options: RideSyncOptions) {
     void uploadQueue.retryJobs();
   });
 
-  return { rideStore, uploadQueue, rideDownloader: createRideDownloader(storage, options) };
+  return {
+    rideStore,
+    uploadQueue,
+    photoFiles: storage.photoFiles,
+    rideDownloader: createRideDownloader(storage, options),
+  };
 }

@@ -66,7 +66,7 @@ export function createUploadQueue(storage: RideStorage, options: UploadQueueOpti
         return CONNECTION_RETRY_DELAY_MS;
       });
       progress.resetProgress();
-      await storage.deleteUnreferencedFiles();
+      await storage.photoFiles.deleteUnreferencedFiles();
       if (delayMs !== null) retryTimer = setTimeout(() => void processJobs(), delayMs);
     });
   }

@@ -31,3 +31,19 @@ test('logs instead of throwing in a build without Firebase', async () => {
   await flushPromises();
   expect(logWarning).toHaveBeenCalledWith(expect.stringContaining('upload-ride'), new Error('Timeout'));
 });
+
+test('records a scrubbed unhandled promise rejection in a release build', async () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  global.HermesInternal = { enablePromiseRejectionTracker };
+  const developmentFlag = jest.replaceProperty(global, '__DEV__', false);
+  createCrashlyticsReporter(loadSdk);
+  await flushPromises();
+  developmentFlag.restore();
+
+  enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, new Error('Bad latitude 46.50123'));
+  expect(recordError).toHaveBeenCalledWith(
+    'crashlytics-instance',
+    new Error('Bad latitude [number]'),
+    'unhandled-rejection',
+  );
+});

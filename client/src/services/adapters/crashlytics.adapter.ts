@@ -11,6 +11,21 @@ async function importCrashlytics(): Promise<CrashlyticsSdk> {
   return import('@react-native-firebase/crashlytics');
 }
 
+interface HermesRuntime {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, error: unknown) => void;
+  }): void;
+}
+
+/** Crashlytics tracks only React Native's Promise polyfill, which Hermes does not use. */
+function trackUnhandledRejections(reporter: CrashReporter) {
+  (HermesInternal as HermesRuntime).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => reporter.reportError(error, 'unhandled-rejection'),
+  });
+}
+
 function startCrashlytics({ getCrashlytics, recordError }: CrashlyticsSdk): CrashReporter {
   const crashlytics = getCrashlytics();
 
@@ -18,7 +33,12 @@ function startCrashlytics({ getCrashlytics, recordError }: CrashlyticsSdk): Cras
   const crashlyticsHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => crashlyticsHandler(scrubError(error), isFatal));
 
-  return { reportError: (error, operation) => recordError(crashlytics, scrubError(error), operation) };
+  const reporter: CrashReporter = {
+    reportError: (error, operation) => recordError(crashlytics, scrubError(error), operation),
+  };
+  // Hermes has one tracker, and React Native installs its own in a development build.
+  if (!__DEV__) trackUnhandledRejections(reporter);
+  return reporter;
 }
 
 /** Errors are only logged if Crashlytics cannot start. */

@@ -2,6 +2,15 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileService } from '../files';
 
+export const EXPORT_DIRECTORY_NAME = 'Exports';
+/** In the cache directory. Expo's modules write to the last three, and a picked original keeps its GPS tags. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  EXPORT_DIRECTORY_NAME,
+  'DocumentPicker',
+  'ImagePicker',
+  'ImageManipulator',
+];
+
 function openMediaDirectory(): Directory {
   const directory = new Directory(Paths.document, 'media');
   directory.create({ idempotent: true });
@@ -20,6 +29,12 @@ export const nativeFileService: FileService = {
   async deleteFile(name) {
     const file = new File(openMediaDirectory(), name);
     if (file.exists) file.delete();
+  },
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
   createJpegUploadPart: async (uri) => ({ uri, name: 'image.jpg', type: 'image/jpeg' }),
   async pickFiles() {

@@ -1,7 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 import { createNativeServices } from './native-services';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const createServices = () => createNativeServices('https://api.bendline.test/');
 
@@ -62,4 +66,27 @@ describe('files', () => {
   test('can be deleted when already missing', async () => {
     await expect(createServices().files.deleteFile('missing.jpg')).resolves.toBeUndefined();
   });
+});
+
+describe('temporary files', () => {
+  test('include an exported ride', async () => {
+    const { files, share } = createServices();
+    await share.shareTextFile({ name: 'ride.gpx', mimeType: 'application/gpx+xml', text: '<gpx/>' });
+    files.deleteTemporaryFiles();
+    expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+  });
+
+  test.each(['DocumentPicker', 'ImagePicker', 'ImageManipulator'])('include the copies in %s', (name) => {
+    new Directory(Paths.cache, name).create();
+    new File(Paths.cache, name, 'copy').write('content');
+    createServices().files.deleteTemporaryFiles();
+    expect(new File(Paths.cache, name, 'copy').exists).toBe(false);
+  });
+});
+
+test("the location page is the device's switch on Android, and the app's page on iOS", async () => {
+  await createServices().system.openSettings('location');
+  expect([Linking.sendIntent.mock.calls, Linking.openSettings.mock.calls]).toEqual(
+    Platform.select({ android: [[['android.settings.LOCATION_SOURCE_SETTINGS']], []], ios: [[], [[]]] }),
+  );
 });

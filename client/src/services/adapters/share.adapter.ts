@@ -2,13 +2,16 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { ShareService } from '../share';
+import { EXPORT_DIRECTORY_NAME } from './files.adapter';
 
 export const nativeShareService: ShareService = {
   async shareText(message) {
     await Share.share({ message });
   },
   async shareTextFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
+    // Not deleted here: on Android, the receiving app can read the file after shareAsync resolves.
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },

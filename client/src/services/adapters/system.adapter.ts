@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import type { SystemService } from '../system';
 
 export const nativeSystemService: SystemService = {
@@ -8,5 +8,9 @@ export const nativeSystemService: SystemService = {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
     return () => subscription.remove();
   },
-  openSettings: () => Linking.openSettings(),
+  // iOS has no public link to its location switch.
+  openSettings: (page) =>
+    page === 'location' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };

@@ -38,12 +38,12 @@ describe('background updates', () => {
     expect(startUpdates).toHaveBeenCalledTimes(2);
   });
 
-  test('are not started from the background, where Android refuses', async () => {
-    const { device } = await setUpRide();
-    const startUpdates = vi.spyOn(device.location, 'startBackgroundUpdates');
+  test('start although the screen is locked right after Start', async () => {
+    const { device, recorder } = await setUpRecorder();
+    const pendingStart = recorder.startRide(null);
     device.setForeground(false);
-    await advanceClock(device, 65);
-    expect(startUpdates).not.toHaveBeenCalled();
+    await pendingStart;
+    expect(device.isBackgroundTaskRunning).toBe(true);
   });
 });
 

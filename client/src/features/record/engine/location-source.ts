@@ -43,11 +43,6 @@ export function createLocationSource(
     }
   }
 
-  async function startBackgroundUpdates() {
-    // Android refuses to start the service from the background. Foregrounding restarts the updates.
-    if (system.isInForeground()) await location.startBackgroundUpdates();
-  }
-
   async function applyMode() {
     if (mode !== 'recording')
       await tryOperation('stop-background-location', () => location.stopBackgroundUpdates());
@@ -55,7 +50,7 @@ export function createLocationSource(
     const hasBackgroundUpdates =
       mode === 'recording' &&
       access.background === 'granted' &&
-      (await tryOperation('start-background-location', startBackgroundUpdates));
+      (await tryOperation('start-background-location', () => location.startBackgroundUpdates()));
     listeners.onForegroundOnlyChange(mode === 'recording' && !hasBackgroundUpdates);
 
     stopWatching?.();

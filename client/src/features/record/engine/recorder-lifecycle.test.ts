@@ -50,6 +50,19 @@ test('a headless start stores fixes before any session is restored', async () =>
   expect((await relaunchApp(device)).getState().stats.movingSeconds).toBe(100);
 });
 
+test('fixes that arrive while the database cannot be read are stored once it can', async () => {
+  const { device } = await setUpRide(RIDE_FIXES.slice(0, 51));
+  device.isDatabaseLocked = true;
+  device.launchApp(HEADLESS);
+  await device.deliverBatch(RIDE_FIXES.slice(51, 100));
+  device.isDatabaseLocked = false;
+  await device.deliverBatch(RIDE_FIXES.slice(100));
+
+  const { recorder } = await relaunchApp(device);
+  await recorder.finishRide();
+  expect((await recorder.loadFinishedRide())?.segments[0]).toHaveLength(RIDE_FIXES.length);
+});
+
 test('a headless start hours later stops tracking', async () => {
   const { device } = await crashAndRelaunch(3 * 3600, HEADLESS);
   expect(device.isBackgroundTaskRunning).toBe(false);

@@ -26,6 +26,8 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
   const gpsMonitor = createGpsMonitor();
   const fixListeners = new Set<(fix: Fix) => void>();
   const previewRequests = new Set<symbol>();
+  /** Batches wait here until the stored recordings have been read. */
+  const pendingBatches: Fix[][] = [];
   let isLoaded = false;
   let writeRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -38,7 +40,10 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
   }));
 
   const locationSource = createLocationSource(dependencies, {
-    onFixes: (fixes) => runReportedUpdate(() => addFixes(fixes)),
+    onFixes(fixes) {
+      pendingBatches.push(fixes);
+      return runReportedUpdate(() => pendingBatches.splice(0).forEach(addFixes));
+    },
     onForegroundOnlyChange: (isForegroundOnly) => store.setState({ isForegroundOnly }),
     onTick: () => store.setState(gpsMonitor.getState(system.getCurrentTimeMs())),
   });

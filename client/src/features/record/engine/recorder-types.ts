@@ -6,13 +6,14 @@ import type { PickedImage } from '../../../services/image-picker';
 import type { Services } from '../../../services/services';
 import type { Unsubscribe } from '../../../services/subscription';
 import type { FinishedRide, LocalPhoto } from '../../rides/finished-ride';
+import type { PhotoFiles } from '../../rides/store/photo-files';
 
-/** In the app: `{ ...services, database, createId: randomUUID, sessionState: sessionStore.state }`. */
 export interface RecorderDependencies extends Pick<
   Services,
-  'location' | 'system' | 'files' | 'imagePicker' | 'crashReporter'
+  'location' | 'system' | 'imagePicker' | 'crashReporter'
 > {
   database: LocalDatabase;
+  photoFiles: PhotoFiles;
   createId: () => string;
   sessionState: {
     getState: () => { session: { userId: string } | null };
@@ -110,7 +111,7 @@ export interface RecorderActions {
 
   /** Null unless the ride is finished. Title and note are the draft's: '' and null without one. */
   loadFinishedRide: () => Promise<FinishedRide | null>;
-  /** Call after the ride store has saved the finished ride: deletes the recording but not its photo files. */
+  /** Deletes the recording. Call after the ride store has saved the finished ride. */
   completeRide: () => Promise<void>;
   deleteAccountData: (accountId: string) => Promise<void>;
 }

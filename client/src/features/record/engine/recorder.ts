@@ -12,7 +12,7 @@ export interface Recorder extends RecorderActions {
 
 /** Create one at start-up, outside React: background fixes can arrive with no screen mounted. */
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { system, createId } = dependencies;
+  const { system, photoFiles, createId } = dependencies;
   const runtime = createRecorderRuntime(dependencies);
   const { repository, gpsMonitor, getAccountId, runUpdate } = runtime;
   const photos = createRecordingPhotos(dependencies);
@@ -53,9 +53,17 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     return (await updateRecording((recording) => photos.preparePhoto(recording, position))) ?? false;
   }
 
-  async function discardRecording(recording: Recording) {
-    await repository.removeRecording(recording);
-    await photos.deletePhotoFiles(recording);
+  /** For an update that removes photos. Their files are deleted only after the update is stored. */
+  async function updateAndDeleteFiles(
+    update: (recording: Recording) => void | Promise<void>,
+    accountId?: string,
+  ) {
+    await updateRecording(update, accountId);
+    await photoFiles.deleteUnreferencedFiles();
+  }
+
+  function discardRide(accountId?: string) {
+    return updateAndDeleteFiles((recording) => repository.removeRecording(recording), accountId);
   }
 
   async function completeRecording(recording: Recording) {
@@ -71,7 +79,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     pauseRide: () => applyEvent('pause'),
     resumeRide: () => applyEvent('resume'),
     finishRide: () => applyEvent('finish'),
-    discardRide: () => updateRecording(discardRecording),
+    discardRide: () => discardRide(),
     setBike: (bikeId) => updateRecording((recording) => recording.updateRide({ bikeId })),
     saveDraft: (draft) => updateRecording((recording) => recording.updateRide({ draft })),
 
@@ -79,10 +87,10 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     addCameraPhoto: (image) =>
       updateRecording((recording) => photos.addCameraPhoto(recording, image), cameraAccountId),
     addLibraryPhotos: (images) => updateRecording((recording) => photos.addLibraryPhotos(recording, images)),
-    removePhoto: (photoId) => updateRecording((recording) => photos.removePhoto(recording, photoId)),
+    removePhoto: (photoId) => updateAndDeleteFiles((recording) => photos.removePhoto(recording, photoId)),
 
     loadFinishedRide: async () => (await updateRecording((recording) => recording.toFinishedRide())) ?? null,
-    completeRide: () => updateRecording(completeRecording),
-    deleteAccountData: (accountId) => updateRecording(discardRecording, accountId),
+    completeRide: () => updateAndDeleteFiles(completeRecording),
+    deleteAccountData: discardRide,
   };
 }

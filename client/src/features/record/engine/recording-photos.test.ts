@@ -1,6 +1,12 @@
-import { expect, test } from 'vitest';
-import { relaunchApp, RIDE_FIXES, setUpRide } from '../../../../../test/support/recorder-fixture';
+import { expect, test, vi } from 'vitest';
+import {
+  flushUpdates,
+  relaunchApp,
+  RIDE_FIXES,
+  setUpRide,
+} from '../../../../../test/support/recorder-fixture';
 import { START_TIME_MS } from '../../../../../test/support/test-fixes';
+import { saveRide } from '../../rides/store/ride-writes';
 
 const IMAGE = { uri: 'file:///cache/shot.jpg', width: 2048, height: 1536, takenAtMs: null };
 const CAMERA_FIX = RIDE_FIXES[50];
@@ -82,13 +88,42 @@ test('removing a photo deletes its file and no other', async () => {
   expect([...device.fileNames]).toEqual([kept.fileName]);
 });
 
-test.each([
-  ['discardRide', 0],
-  ['completeRide', 1],
-] as const)('%s leaves %d photo files', async (action, expectedCount) => {
+test('discarding a ride deletes its photo files', async () => {
   const { device, recorder } = await setUpRide([]);
   await recorder.addLibraryPhotos([IMAGE]);
+  await recorder.discardRide();
+  expect(device.fileNames.size).toBe(0);
+});
+
+// Discard follows a save if the app crashed between saving the ride and completing it.
+test.each(['completeRide', 'discardRide'] as const)('%s keeps the files of a saved ride', async (action) => {
+  const { device, recorder } = await setUpRide();
+  await recorder.addLibraryPhotos([IMAGE]);
   await recorder.finishRide();
+  await saveRide(device.database, 'ada', await recorder.loadFinishedRide());
   await recorder[action]();
-  expect(device.fileNames.size).toBe(expectedCount);
+  expect(device.fileNames.size).toBe(1);
+});
+
+test('a file whose copy was the last step before a crash is deleted with the account', async () => {
+  const { device, recorder } = await openCamera();
+  vi.spyOn(device.files, 'copyFile').mockImplementationOnce((_sourceUri, name) => {
+    device.fileNames.add(name);
+    return new Promise(() => {});
+  });
+  void recorder.addCameraPhoto(IMAGE);
+  await flushUpdates();
+
+  await (await relaunchApp(device)).recorder.deleteAccountData('ada');
+  expect(device.fileNames.size).toBe(0);
+});
+
+test('a photo whose removal was not stored keeps its file', async () => {
+  const { device, recorder, getState } = await setUpRide([]);
+  await recorder.addLibraryPhotos([IMAGE]);
+  device.isDiskFull = true;
+  await recorder.removePhoto(getState().ride.photos[0].id);
+
+  const [photo] = (await relaunchApp(device)).getState().ride.photos;
+  expect([...device.fileNames]).toEqual([photo.fileName]);
 });

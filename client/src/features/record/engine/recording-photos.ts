@@ -4,7 +4,7 @@ import { findPositionAtTime } from '@bendline/core/track/position-at-time';
 import type { PickedImage } from '../../../services/image-picker';
 import type { RecorderDependencies } from './recorder-types';
 import type { Recording } from './recording';
-import type { PhotoTag } from './recording-db';
+import { upsertRecording, type PhotoTag } from './recording-db';
 
 function createPhotoTag(position: Coordinate | null, takenAtMs: number): PhotoTag {
   return { lat: position?.lat ?? null, lng: position?.lng ?? null, takenAtMs };
@@ -14,13 +14,23 @@ function hasPhotoCapacity(recording: Recording): boolean {
   return recording.ride.photos.length < LIMITS.photosPerRide;
 }
 
-export function createRecordingPhotos({ files, imagePicker, system, createId }: RecorderDependencies) {
+export function createRecordingPhotos({
+  database,
+  photoFiles,
+  imagePicker,
+  system,
+  createId,
+}: RecorderDependencies) {
   async function addPhoto(recording: Recording, { uri, width, height }: PickedImage, tag: PhotoTag) {
     if (!hasPhotoCapacity(recording)) return;
     const id = createId();
     const fileName = `${id}.jpg`;
-    await files.copyFile(uri, fileName);
-    recording.updateRide({ photos: [...recording.ride.photos, { id, fileName, width, height, ...tag }] });
+    const photos = [...recording.ride.photos, { id, fileName, width, height, ...tag }];
+    await photoFiles.importFile(uri, fileName, async () => {
+      // Stored first: a file that only memory refers to counts as unreferenced.
+      await upsertRecording(database, { ...recording.details, ride: { ...recording.ride, photos } });
+      recording.updateRide({ photos });
+    });
   }
 
   async function addCameraPhoto(recording: Recording, image: PickedImage | undefined) {
@@ -52,16 +62,8 @@ export function createRecordingPhotos({ files, imagePicker, system, createId }: 
       }
     },
 
-    async removePhoto(recording: Recording, photoId: string) {
-      const { photos } = recording.ride;
-      const photo = photos.find(({ id }) => id === photoId);
-      if (!photo) return;
-      recording.updateRide({ photos: photos.filter((other) => other !== photo) });
-      await files.deleteFile(photo.fileName);
-    },
-
-    async deletePhotoFiles(recording: Recording) {
-      await Promise.all(recording.ride.photos.map(({ fileName }) => files.deleteFile(fileName)));
+    removePhoto(recording: Recording, photoId: string) {
+      recording.updateRide({ photos: recording.ride.photos.filter(({ id }) => id !== photoId) });
     },
   };
 }

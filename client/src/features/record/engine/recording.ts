@@ -1,5 +1,7 @@
 import type { Coordinate } from '@bendline/core/geo/coordinate';
+import { alignSegmentTimes } from '@bendline/core/track/align-times';
 import { createTrackBuilder } from '@bendline/core/track/build-track';
+import { createClockJumpDetector } from '@bendline/core/track/clock-jump';
 import {
   applyClockChange,
   applyRideEvent,
@@ -20,6 +22,9 @@ import {
   type RecordingDetails,
 } from './recording-db';
 
+/** A longer time without any fix means that the date was changed or tracking had stopped. */
+const MAX_SILENCE_MS = 24 * 3600 * 1000;
+
 /** SQLite turns NaN into NULL, which the track rules read differently. Negative means the same as NaN. */
 function toStorableNumber(value: number | null): number | null {
   return value === null || Number.isFinite(value) ? value : -1;
@@ -34,6 +39,7 @@ export class Recording {
   private readonly liveLine = createLiveLine(this.track.segments);
   private readonly unwrittenEntries: JournalEntry[] = [];
   private writtenDetails: RecordingDetails | undefined;
+  private detectClockJumpMs = createClockJumpDetector();
   private nextSeq = 0;
   private openSegmentIndex = -1;
 
@@ -75,6 +81,7 @@ export class Recording {
     const status = applyRideEvent(this.ride.status, event, nowMs);
     if (status === this.ride.status) return;
     this.updateRide({ status, needsRecovery: false });
+    this.detectClockJumpMs = createClockJumpDetector();
     if (event === 'resume') this.updateDetails({ segmentStartsMs: [...this.details.segmentStartsMs, nowMs] });
     else this.track.endSegment();
   }
@@ -100,6 +107,9 @@ export class Recording {
     };
     this.unwrittenEntries.push(entry);
     this.applyEntry(entry);
+
+    const clockJumpMs = this.detectClockJumpMs(entry);
+    if (clockJumpMs > 0) this.excludeClockChange(receivedAtMs - clockJumpMs, receivedAtMs);
   }
 
   /** If this rejects, whatever was not written stays in memory for the next call. */
@@ -133,15 +143,22 @@ export class Recording {
       endedAtMs: Math.max(status.changedAtMs, status.startedAtMs + elapsedSeconds * 1000),
       elapsedSeconds,
       stats,
-      segments: this.track.segments,
+      segments: alignSegmentTimes(this.track.segments, status.startedAtMs),
       photos,
     };
   }
 
   private markActive(nowMs: number) {
-    if (this.isRecording && nowMs < this.lastActiveAtMs)
-      this.updateRide({ status: applyClockChange(this.ride.status, this.lastActiveAtMs, nowMs) });
+    const silenceMs = nowMs - this.lastActiveAtMs;
+    if (this.isRecording && (silenceMs < 0 || silenceMs > MAX_SILENCE_MS))
+      this.excludeClockChange(this.lastActiveAtMs, nowMs);
     this.lastActiveAtMs = nowMs;
+  }
+
+  private excludeClockChange(fromMs: number, toMs: number) {
+    this.updateRide({ status: applyClockChange(this.ride.status, fromMs, toMs) });
+    // A new detector, so that the same change is not excluded twice.
+    this.detectClockJumpMs = createClockJumpDetector();
   }
 
   private applyEntry(entry: JournalEntry) {

@@ -1,8 +1,10 @@
 import type { LocationAccess } from '../../../services/location';
+import type { SettingsPage } from '../../../services/system';
 
 export interface LocationProblem {
   title: string;
   message: string;
+  settingsPage?: SettingsPage;
 }
 
 /** What prevents recording and can be fixed only in the system settings; null if nothing does. */
@@ -12,6 +14,7 @@ export function findLocationProblem(access: LocationAccess): LocationProblem | n
     return {
       title: 'Location is switched off',
       message: "Turn on Location in your phone's settings so Bendline can follow your ride.",
+      settingsPage: 'location',
     };
   if (access.foreground === 'denied')
     return {

@@ -10,7 +10,6 @@ export type RideStorage = ReturnType<typeof createRideStorage>;
 
 /** The write path that the ride store, the upload queue and the downloader share. */
 export function createRideStorage(database: LocalDatabase, files: FileService, crashReporter: CrashReporter) {
-  const photoFiles = createPhotoFiles(database, files);
   const listeners = new Set<ChangeListener>();
   const revisionsByRideId = new Map<string, number>();
   let latestRevision = 0;
@@ -22,14 +21,8 @@ export function createRideStorage(database: LocalDatabase, files: FileService, c
   return {
     database,
     files,
-    importFile: photoFiles.importFile,
+    photoFiles: createPhotoFiles(database, files, crashReporter),
     notifyListeners,
-
-    /** Never rejects: a file that cannot be deleted now is deleted by a later call. */
-    deleteUnreferencedFiles: () =>
-      photoFiles
-        .deleteUnreferencedFiles()
-        .catch((error: unknown) => crashReporter.reportError(error, 'delete-photo-files')),
 
     watchChanges: (listener: ChangeListener): Unsubscribe => {
       listeners.add(listener);

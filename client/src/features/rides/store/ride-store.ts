@@ -27,11 +27,11 @@ export type RideStore = ReturnType<typeof createRideStore>;
 
 /** The rides on this phone. No method uses the network: each change is stored with its upload job. */
 export function createRideStore(storage: RideStorage) {
-  const { database, files } = storage;
+  const { database, files, photoFiles } = storage;
 
   async function writeRide<Result>(rideId: string, operation: (transaction: Queryable) => Promise<Result>) {
     const result = await storage.changeRide(rideId, operation);
-    await storage.deleteUnreferencedFiles();
+    await photoFiles.deleteUnreferencedFiles();
     return result;
   }
 
@@ -53,9 +53,9 @@ export function createRideStore(storage: RideStorage) {
       const photo = { ...metadata, fileName: `ride-photo-${metadata.id}.jpg` };
       const insertPhoto = () =>
         storage.changeRide(rideId, (db) => writes.addPhoto(db, { accountId, rideId }, photo));
-      return storage
+      return photoFiles
         .importFile(sourceUri, photo.fileName, insertPhoto)
-        .finally(storage.deleteUnreferencedFiles);
+        .finally(photoFiles.deleteUnreferencedFiles);
     },
 
     deletePhoto: (accountId: string, rideId: string, photoId: string) =>
@@ -77,7 +77,7 @@ export function createRideStore(storage: RideStorage) {
         await deleteAccountJobs(db, accountId);
         await deleteSyncedRides(db, accountId);
       });
-      await storage.deleteUnreferencedFiles();
+      await photoFiles.deleteUnreferencedFiles();
     },
 
     findRide: (accountId: string, rideId: string) => findRide(database, { accountId, rideId }),
