@@ -11,13 +11,13 @@ const POLL_INTERVAL_MS = 100;
 
 type Variables = Record<string, string | undefined>;
 
-/** Runs `entryPath`, by default what `npm start` runs, with only `variables` in its environment. */
+/** Runs `entryPath`, by default what `npm start` runs, without inheriting this process's environment. */
 export function spawnServer(variables: Variables, entryPath = SERVER_ENTRY_PATH) {
   // A file instead of a pipe, so that a benchmark spends no time on reading request logs.
   const logPath = join(tmpdir(), `bendline-server-${randomUUID()}.log`);
   const logDescriptor = openSync(logPath, 'w');
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { ...variables, LOG_LEVEL: 'info' },
+    env: { ...variables, NODE_ENV: 'production', LOG_LEVEL: 'info' },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   closeSync(logDescriptor);
