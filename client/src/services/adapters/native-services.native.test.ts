@@ -3,9 +3,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
+import { flushPromises } from '../../../test/native-device';
 import { createNativeServices } from './native-services';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const GPX_FILE = { name: 'ride.gpx', mimeType: 'application/gpx+xml', text: '<gpx/>' };
 
 const createServices = () => createNativeServices('https://api.bendline.test/');
 
@@ -68,10 +71,19 @@ describe('files', () => {
   });
 });
 
+test('the share sheet waits for a closing dialog', async () => {
+  const pendingShare = createServices().share.shareTextFile(GPX_FILE);
+  await flushPromises();
+  expect(shareAsync).not.toHaveBeenCalled();
+
+  await pendingShare;
+  expect(shareAsync).toHaveBeenCalled();
+});
+
 describe('temporary files', () => {
   test('include an exported ride', async () => {
     const { files, share } = createServices();
-    await share.shareTextFile({ name: 'ride.gpx', mimeType: 'application/gpx+xml', text: '<gpx/>' });
+    await share.shareTextFile(GPX_FILE);
     files.deleteTemporaryFiles();
     expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
   });

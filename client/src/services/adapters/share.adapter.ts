@@ -4,6 +4,9 @@ import { Share } from 'react-native';
 import type { ShareService } from '../share';
 import { EXPORT_DIRECTORY_NAME } from './files.adapter';
 
+/** iOS presents the share sheet on the top view controller. If that is a closing dialog, the sheet closes too. */
+const DIALOG_DISMISSAL_DELAY_MS = 400;
+
 export const nativeShareService: ShareService = {
   async shareText(message) {
     await Share.share({ message });
@@ -13,6 +16,7 @@ export const nativeShareService: ShareService = {
     const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
+    await new Promise((resolve) => setTimeout(resolve, DIALOG_DISMISSAL_DELAY_MS));
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 };

@@ -39,6 +39,11 @@ export function createGpsMonitor() {
       acceptedAtMs = -Infinity;
     },
 
+    clearPosition() {
+      position = acceptedFix = null;
+      acceptedAtMs = -Infinity;
+    },
+
     /** The last accurate position since location updates started. */
     getAccuratePosition: (): Coordinate | null => (acceptedAtMs === -Infinity ? null : position),
 

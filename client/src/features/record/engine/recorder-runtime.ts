@@ -127,8 +127,11 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
     return () => void fixListeners.delete(listener);
   }
 
-  // Not queued behind other updates, so that no screen shows the previous account's ride.
-  sessionState.subscribe(publishState);
+  // Not queued behind other updates, so that no screen shows the previous account's ride or position.
+  sessionState.subscribe(() => {
+    gpsMonitor.clearPosition();
+    publishState();
+  });
 
   return {
     store,

@@ -156,6 +156,13 @@ describe('accounts', () => {
     expect(getState()).toMatchObject({ ride: null, liveLine: [], stats: { distanceM: 0 } });
   });
 
+  test('another account does not see where the last ride ended', async () => {
+    const { device, recorder, getState } = await setUpRide();
+    await recorder.finishRide();
+    device.setAccount('ben');
+    expect(getState().position).toBeNull();
+  });
+
   test.each([
     ['ada', false],
     ['ben', true],
