@@ -15,6 +15,7 @@ const COLOR_ROLES = [
   'accent',
   'onAccent',
   'accentText',
+  'accentLine',
   'accentTint',
   'accentBorder',
 ];

@@ -9,3 +9,8 @@
 #root :is(input, textarea):placeholder-shown {
   color: var(--text);
 }
+
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}

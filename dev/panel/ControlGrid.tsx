@@ -13,7 +13,7 @@ interface Control {
 }
 
 export function getSelectionClass(isSelected = false): string {
-  return `rounded-control border ${isSelected ? 'border-accentText bg-accentTint' : 'border-border bg-page'}`;
+  return `rounded-control border ${isSelected ? 'border-accentLine bg-accentTint' : 'border-border bg-page'}`;
 }
 
 export function ControlGrid({ controls }: { controls: Control[] }) {

@@ -44,7 +44,7 @@ export function RidersSection({ phone, onSignIn }: { phone: FramedPhone; onSignI
               className="w-1/6 items-center"
             >
               <View
-                className={`rounded-full border-2 p-0.5 ${isSignedIn ? 'border-accentText' : 'border-transparent'}`}
+                className={`rounded-full border-2 p-0.5 ${isSignedIn ? 'border-accentLine' : 'border-transparent'}`}
               >
                 <img
                   alt=""

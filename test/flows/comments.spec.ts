@@ -1,6 +1,7 @@
 import type { Post } from '@bendline/core/schemas/post';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser-test';
+import { dropNextResponse } from '../support/request-faults';
 import { createComment, createPost } from '../support/test-posts';
 import { createRider, type TestRider } from '../support/test-rider';
 
@@ -48,7 +49,7 @@ test("a sent comment is counted on the post's card", async ({ page, phone }) => 
 test('a retry after a lost reply creates one comment', async ({ page, phone }) => {
   await phone.openAs(commenter, `/post/${post.id}`);
   await page.getByText('No comments yet').waitFor();
-  await page.route('**/comments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '**/comments');
   await sendComment(page, 'Only once');
   await expect(page.getByText("Can't connect")).toBeVisible();
   await expect(page.getByLabel('Your comment')).toHaveValue('Only once');
@@ -56,6 +57,18 @@ test('a retry after a lost reply creates one comment', async ({ page, phone }) =
   await page.getByRole('button', { name: 'Send comment' }).click();
   await expect(getComment(page, 'Only once')).toHaveCount(1);
   expect(await listComments()).toHaveLength(1);
+});
+
+test('a comment edited after a lost reply replaces its first version', async ({ page, phone }) => {
+  await phone.openAs(commenter, `/post/${post.id}`);
+  await page.getByText('No comments yet').waitFor();
+  await dropNextResponse(page, '**/comments');
+  await sendComment(page, 'Nice raod');
+  await page.getByText("Can't connect").waitFor();
+
+  await sendComment(page, 'Nice road');
+  await getComment(page, 'Nice road').waitFor();
+  expect(await listComments()).toMatchObject([{ text: 'Nice road' }]);
 });
 
 test('refuses a comment over 500 characters and keeps it', async ({ page, phone }) => {

@@ -54,6 +54,44 @@ test('off the line, the card says so and points back', async ({ page, phone, rec
   await expect(page.getByText('300 m behind you')).toBeVisible();
 });
 
+test('off the line, the map draws a line back to it', async ({ page, phone, record, rider }) => {
+  await followOwnRide({ page, record, rider });
+  await phone.travel({ distanceM: 300, speedMps: 25, bearingDeg: 90 });
+
+  await expect(page.locator('[data-line-id="rejoin"]')).toBeAttached();
+});
+
+test('without a fix, the map shows the whole route', async ({ page, record, rider }) => {
+  await followOwnRide({ page, record, rider });
+
+  for (const name of ['Route start', 'Route end'])
+    await expect(page.getByRole('img', { name })).toBeInViewport();
+});
+
+test('the card is updated only once the screen is unlocked', async ({ page, phone, record, rider }) => {
+  await followOwnRide({ page, record, rider });
+  await phone.setState({ isScreenLocked: true });
+  await phone.travel({ distanceM: 1000, speedMps: 25 });
+  await expect(record.getStat('Done')).toHaveAccessibleName('Done: 0.0 km');
+
+  await phone.setState({ isScreenLocked: false });
+  await expect(record.getStat('Done')).toHaveAccessibleName('Done: 1.0 km');
+});
+
+test('on a short screen, the card leaves the position uncovered', async ({ page, phone, record, rider }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await followOwnRide({ page, record, rider });
+  await phone.travel({ distanceM: 100, speedMps: 25 });
+
+  await expect(async () => {
+    const progressBar = await getProgressBar(page).boundingBox();
+    const position = await page.getByLabel('Your position').boundingBox();
+    const speed = await record.getStat('Speed').boundingBox();
+    expect(position.y).toBeGreaterThan(progressBar.y + 32);
+    expect(position.y + position.height).toBeLessThan(speed.y - 32);
+  }).toPass({ timeout: 20_000 });
+});
+
 test('progress continues offline after a crash', async ({ page, phone, record, rider }) => {
   await followOwnRide({ page, record, rider });
   await phone.setState({ isOffline: true });

@@ -71,6 +71,18 @@ test('a simulated ride needs only Start', async ({ page, app, panel }) => {
   });
 });
 
+test('after Ride this route, Start rides that route', async ({ app, panel, backend }) => {
+  const post = await createPost(await createRider(backend));
+  await panel.openAsDemoRider(`/post/${post.id}`);
+  await panel.toggleSwitch('Deny background');
+  await app.getByRole('button', { name: 'Ride this route' }).click();
+  await app.getByRole('button', { name: 'Start', exact: true }).click();
+  await app.getByRole('button', { name: 'Continue' }).click();
+  await panel.waitForRecordedDistance(0.5);
+
+  await expect(app.getByLabel('Route progress')).not.toHaveAttribute('aria-valuenow', '0');
+});
+
 test('Start also sets the bike going without background permission', async ({ app, panel }) => {
   await panel.openAsDemoRider('/record');
   await panel.toggleSwitch('Deny background');

@@ -51,9 +51,11 @@ test('composer and unpublished posts', async ({ page, phone, backend, consolePro
   const { rideId } = await createScenicRide(author, { routeIndex: 2, photoCount: 4 });
   await phone.openAs(author, `/compose?rideId=${rideId}`);
   await page.getByLabel('Caption').fill('Two passes before breakfast.');
+  await expect(page.getByTestId('map')).toBeVisible();
+  await captureScreen(page, 'composer-no-photos');
+
   await page.getByRole('checkbox', { name: 'Include photo 1' }).click();
   await page.getByRole('checkbox', { name: 'Include photo 3' }).click();
-  await expect(page.getByTestId('map')).toBeVisible();
   await captureScreen(page, 'composer');
 
   await phone.setState({ isOffline: true });

@@ -1,24 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createLandscapeJpeg } from '../../dev/demo/pictures';
-import { createDemoTrack } from '../../dev/demo/rides';
-import { createDemoRoute } from '../../dev/demo/routes';
+import { expect } from '../support/browser-test';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/record-page';
+import { failDatabaseWrites } from '../support/storage-faults';
+import { prepareDemoRide } from './demo-ride';
 
 const NEW_PHONE = { foregroundPermission: 'undetermined', backgroundPermission: 'undetermined' } as const;
-
-/** Returns a function that rides the next `seconds` of a demo route. */
-async function prepareDemoRide(page, phone) {
-  // Stops the clock between fixes, so that the speed does not go blank during a capture.
-  await page.clock.setFixedTime(Date.now());
-  const track = createDemoTrack(createDemoRoute(0).coordinates, 0);
-
-  return async function rideFor(seconds, accuracyM = 5) {
-    const fixes = track.splice(0, seconds).map((point) => ({ ...point, accuracyM }));
-    phone.position = fixes.at(-1);
-    await page.evaluate((batch) => window.bendlineDevice.deliverFixes(batch), fixes);
-  };
-}
 
 async function selectNewBike({ page, record, rider }, nickname, device = {}) {
   await rider.api.createBike({
@@ -85,6 +73,27 @@ test('warnings on a small phone', async ({ page, record, rider, phone }) => {
   await record.getButton('Close').click();
   await page.getByRole('tab', { name: 'Garage' }).click();
   await captureScreen(page, 'record-small-bar');
+});
+
+test('lost signal and full storage', async ({ page, record, rider, phone, consoleProblems }) => {
+  await record.openAs(rider);
+  const rideFor = await prepareDemoRide(page, phone);
+  await record.startRide();
+  await rideFor(90);
+  await record.advanceClock(60);
+  await page.getByText('GPS lost').waitFor();
+  await captureScreen(page, 'record-gps-lost');
+
+  await failDatabaseWrites(page);
+  await rideFor(10);
+  await page.getByText("Your phone's storage is full").waitFor();
+  await captureScreen(page, 'record-storage-full');
+
+  await record.finishRide();
+  await record.getButton('Save').click();
+  await page.getByText("Your ride couldn't be saved").waitFor();
+  await captureScreen(page, 'ride-summary-save-failed');
+  for (const problem of consoleProblems.splice(0)) expect(problem).toContain('Crash report');
 });
 
 test('permissions', async ({ page, record, rider, phone }) => {

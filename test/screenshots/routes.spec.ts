@@ -4,10 +4,11 @@ import { captureScreen } from '../support/capture-screen';
 import { chooseGpxFiles } from '../support/gpx-page';
 import { createRouteXml, createTrackXml, wrapInGpx } from '../support/gpx-text';
 import { test } from '../support/record-page';
+import { prepareDemoRide } from './demo-ride';
 
 test('importing GPX and following a route', async ({ page, phone, record, rider }) => {
   const { coordinates } = createDemoRoute(0);
-  await page.clock.setFixedTime(Date.now());
+  const rideFor = await prepareDemoRide(page, phone);
   await record.openAs(rider);
   await page.goto('/import-gpx');
   await record.getButton('Choose files').waitFor();
@@ -26,16 +27,15 @@ test('importing GPX and following a route', async ({ page, phone, record, rider 
   await captureScreen(page, 'import-gpx');
 
   await record.getButton('Ride this route').last().click();
+  await record.getButton('Start').waitFor();
+  await captureScreen(page, 'follow-route-ready');
+
   await record.startRide();
-  const fixes = createDemoTrack(coordinates, 0)
-    .slice(0, 620)
-    .map((point) => ({ ...point, accuracyM: 5 }));
   await phone.setState({ isScreenLocked: true });
-  await page.evaluate((batch) => window.bendlineDevice.deliverFixes(batch), fixes);
+  await rideFor(620);
   await phone.setState({ isScreenLocked: false });
   await captureScreen(page, 'follow-route');
 
-  phone.position = fixes.at(-1);
   await phone.travel({ distanceM: 330, speedMps: 15, bearingDeg: 80 });
   await captureScreen(page, 'follow-route-off');
 

@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
+import { ActionSheet } from './ActionSheet';
 import { IconButton } from './IconButton';
-import { ListRow, type ListRowProps } from './ListRow';
-import { Sheet } from './Sheet';
+import type { ListRowProps } from './ListRow';
 
 /** An overflow button that opens `actions` in a sheet. */
 export function ActionMenu({ title, actions }: { title: string; actions: ListRowProps[] }) {
@@ -11,18 +11,7 @@ export function ActionMenu({ title, actions }: { title: string; actions: ListRow
   return (
     <>
       <IconButton icon={Ellipsis} label={title} onPress={() => setIsOpen(true)} />
-      <Sheet title={title} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {actions.map((action) => (
-          <ListRow
-            key={action.label}
-            {...action}
-            onPress={() => {
-              setIsOpen(false);
-              action.onPress();
-            }}
-          />
-        ))}
-      </Sheet>
+      <ActionSheet title={title} actions={actions} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

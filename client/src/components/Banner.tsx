@@ -14,16 +14,26 @@ const TONES = {
   danger: { borderClass: 'border-danger', color: 'danger', defaultIcon: CircleAlert },
 } as const;
 
-interface BannerProps {
+export interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: LucideIcon;
   title?: string;
   message: string;
   action?: Action;
+  /** For a banner that cannot scroll. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
-export function Banner({ tone = 'info', icon, title, message, action, className = '' }: BannerProps) {
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  maxFontSizeMultiplier,
+  className = '',
+}: BannerProps) {
   const { borderClass, color, defaultIcon } = TONES[tone];
   return (
     <View
@@ -31,15 +41,19 @@ export function Banner({ tone = 'info', icon, title, message, action, className 
       className={`flex-row items-center gap-3 rounded-panel border bg-card px-4 ${borderClass} ${className}`}
     >
       <Icon icon={icon ?? defaultIcon} color={color} />
-      <View className="flex-1 py-3">
-        {title !== undefined && <Text variant="smallStrong">{title}</Text>}
-        <Text variant="small" color={title ? 'muted' : 'text'}>
+      <View className="flex-1 py-2.5">
+        {title !== undefined && (
+          <Text variant="smallStrong" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+            {title}
+          </Text>
+        )}
+        <Text variant="small" color={title ? 'muted' : 'text'} maxFontSizeMultiplier={maxFontSizeMultiplier}>
           {message}
         </Text>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} className="min-h-11 min-w-11 items-center justify-center">
-          <Text variant="smallStrong" color="accentText">
+          <Text variant="smallStrong" color="accentText" maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {action.label}
           </Text>
         </Touchable>

@@ -10,6 +10,8 @@ export interface FieldProps extends Omit<TextInputProps, 'className'> {
   label: string;
   /** The label is still read by screen readers. */
   isLabelHidden?: boolean;
+  /** A multiline input starts one line high, and grows to about four. */
+  isCompact?: boolean;
   error?: string;
   hint?: string;
   /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
@@ -23,6 +25,7 @@ export interface FieldProps extends Omit<TextInputProps, 'className'> {
 export function Field({
   label,
   isLabelHidden = false,
+  isCompact = false,
   error,
   hint,
   characterLimit,
@@ -36,7 +39,8 @@ export function Field({
   const { scheme, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(inputProps.value?.trim() ?? '');
-  const validBorderClass = isFocused ? 'border-accentText' : 'border-border';
+  const validBorderClass = isFocused ? 'border-accentLine' : 'border-border';
+  const multilineHeightClass = isCompact ? 'max-h-28' : 'min-h-24';
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -59,7 +63,7 @@ export function Field({
           cursorColor={colors.accentText}
           keyboardAppearance={scheme}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-text outline-none placeholder:text-muted ${inputProps.multiline ? 'min-h-24' : 'min-h-[50px]'}`}
+          className={`min-w-0 flex-1 py-3 font-regular text-[16px] text-text outline-none placeholder:text-muted ${inputProps.multiline ? multilineHeightClass : 'min-h-[50px]'}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -23,7 +23,7 @@ function HeaderBar({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
   return (
     <View className="border-b border-border bg-card" style={{ paddingTop: top }}>
-      <View className="min-h-14 flex-row items-center gap-1 px-2">{children}</View>
+      <View className="min-h-14 flex-row items-center gap-1 px-2 py-1.5">{children}</View>
     </View>
   );
 }

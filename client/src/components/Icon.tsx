@@ -19,13 +19,17 @@ export function Icon({ icon: Glyph, size = 20, color = 'text', isFilled = false 
   );
 }
 
-export function IconDisc({ icon, size = 40 }: Pick<IconProps, 'icon' | 'size'>) {
+interface IconDiscProps extends Pick<IconProps, 'icon' | 'size'> {
+  isDestructive?: boolean;
+}
+
+export function IconDisc({ icon, size = 40, isDestructive = false }: IconDiscProps) {
   return (
     <View
-      className="items-center justify-center rounded-full bg-accentTint"
+      className={`items-center justify-center rounded-full ${isDestructive ? 'border border-border bg-card' : 'bg-accentTint'}`}
       style={{ width: size, height: size }}
     >
-      <Icon icon={icon} size={Math.round(size * 0.48)} color="accentText" />
+      <Icon icon={icon} size={Math.round(size * 0.48)} color={isDestructive ? 'danger' : 'accentText'} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
-import { ActivityIndicator, RefreshControl } from 'react-native';
+import type { ReactElement, Ref } from 'react';
 import { getErrorMessage } from '../api/api-error';
 import type { PagedQuery } from '../api/use-paged-query';
-import { useTheme } from '../theme/theme-context';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
+import { NextPageSpinner } from './NextPageSpinner';
+import { useRefreshControl } from './use-refresh-control';
 
 const PREFETCH_SCREEN_COUNT = 3;
 
@@ -19,9 +19,7 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'onRe
 }
 
 function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
-  const { colors } = useTheme();
-  if (query.isFetchingNextPage)
-    return <ActivityIndicator aria-label="Loading more" color={colors.accentText} className="py-6" />;
+  if (query.isFetchingNextPage) return <NextPageSpinner />;
   if (!query.isFetchNextPageError) return null;
   return (
     <Banner
@@ -40,12 +38,13 @@ export function PagedList<Item>({
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
 
-  function refreshList() {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
+  async function loadNextPage() {
+    if (!query.hasNextPage) return;
+    // The list reports its end only once, so a running refetch is awaited rather than skipped or cancelled.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   function renderPlaceholder() {
@@ -58,18 +57,8 @@ export function PagedList<Item>({
       data={query.data ?? []}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-      }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.accentText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      onEndReached={() => void loadNextPage()}
+      refreshControl={refreshControl}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}

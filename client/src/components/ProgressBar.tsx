@@ -13,7 +13,7 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       className="h-2 overflow-hidden rounded-full bg-border"
     >
-      <View className="h-full rounded-full bg-accentText" style={{ width: `${percent}%` }} />
+      <View className="h-full rounded-full bg-accentLine" style={{ width: `${percent}%` }} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../theme/theme-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -21,8 +22,16 @@ interface SheetProps {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, { backgroundColor: colors.scrim }]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
   );
 }
 

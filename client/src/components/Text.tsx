@@ -16,6 +16,19 @@ const VARIANT_CLASSES = {
   numericHuge: 'font-numeric text-[104px] leading-[112px]',
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
+// Text that is already large grows less with the phone's text size, so that its words still fit on a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  numeric: 1.2,
+  numericLarge: 1.2,
+  numericHuge: 1,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
 const COLOR_CLASSES = {
   text: 'text-text',
   muted: 'text-muted',
@@ -30,18 +43,25 @@ const COLOR_CLASSES = {
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: TextColor;
 }
 
 // Equal-width digits keep a changing number from shifting.
 const styles = StyleSheet.create({ tabularDigits: { fontVariant: ['tabular-nums'] } });
 
-export function Text({ variant = 'body', color = 'text', className = '', style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  className = '',
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps) {
   const isNumeric = variant.startsWith('numeric');
   return (
     <NativeText
-      maxFontSizeMultiplier={isNumeric ? 1.2 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       style={[isNumeric && styles.tabularDigits, style]}
       {...props}

@@ -39,7 +39,7 @@ export function ConfirmationHost() {
     <Dialog
       title={title}
       message={message}
-      illustration={icon && <IconDisc icon={icon} size={64} />}
+      illustration={icon && <IconDisc icon={icon} size={64} isDestructive={isDestructive} />}
       onDismiss={() => settleConfirmation(false)}
     >
       <Button

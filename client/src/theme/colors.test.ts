@@ -28,6 +28,27 @@ describe.each(['light', 'dark'])('in the %s scheme', (scheme) => {
       examples: [['#ffffff'], ['#000000'], ['#E4572E'], ['#22c55e']],
     });
   });
+
+  it('accentLine reaches 3:1 with any accent', () => {
+    const property = fc.property(accentArbitrary, (accentHex) => {
+      const { accentLine, page, card } = createThemeColors(scheme, accentHex);
+      const contrasts = [page, card].map((background) => colord(accentLine).contrast(background));
+      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(3);
+    });
+    fc.assert(property, { seed: 3, numRuns: 200 });
+  });
+});
+
+it('darkens amber towards orange, not brown', () => {
+  expect(colord(createThemeColors('light', '#f59e0b').accentLine).hue()).toBeLessThan(32);
+});
+
+it.each([
+  ['#ffffff', 'light'],
+  ['#000000', 'dark'],
+])('draws the accent %s in the text colour in the %s scheme', (accentHex, scheme) => {
+  const { accentLine, text } = createThemeColors(scheme, accentHex);
+  expect(accentLine).toBe(text);
 });
 
 it.each([

@@ -1,13 +1,20 @@
-import { colord, extend } from 'colord';
+import { colord, extend, type Colord } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 
 extend([a11yPlugin, mixPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.6;
+const MIN_GRAPHIC_CONTRAST = 3;
 const MIN_FILL_CONTRAST = 1.6;
 const LIGHTNESS_STEP = 0.02;
-const TINT_RATIO = 0.14;
+const HUE_STEP_DEG = 2.5;
+const ORANGE_HUE_DEG = 24;
+const YELLOW_HUE_DEG = 66;
+const MAX_NEUTRAL_SATURATION = 10;
+const LIGHT_TINT_RATIO = 0.14;
+/** Slate for every accent, because a warm colour mixed into a dark card turns brown. */
+const DARK_TINT = '#2c3a52';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -38,13 +45,18 @@ const BASE_COLORS = {
   },
 };
 
+const GUIDE_BLUES = { light: '#1d4ed8', dark: '#3b82f6' };
+const GUIDE_MAGENTA = '#ec4899';
+
 export type ThemeColors = (typeof BASE_COLORS)[ColorScheme] & {
   /** Fill of primary controls. */
   accent: string;
   /** Black or white, for content on `accent`. */
   onAccent: string;
-  /** The accent as text, icon or route line on `page`, `card` or `accentTint`. */
+  /** The accent as text or icon on `page`, `card` or `accentTint`. */
   accentText: string;
+  /** The accent as a route line, bar or outline. Graphics need less contrast than text, so it is more vivid. */
+  accentLine: string;
   accentTint: string;
   /** Outline of an `accent` fill; it differs from the fill only when that would vanish on the page. */
   accentBorder: string;
@@ -54,31 +66,48 @@ export type ThemeColors = (typeof BASE_COLORS)[ColorScheme] & {
 
 export type ColorRole = keyof ThemeColors;
 
-function deriveReadableShade(accentHex: string, backgrounds: string[], scheme: ColorScheme): string {
-  let shade = colord(accentHex);
-  while (backgrounds.some((background) => shade.contrast(background) < MIN_TEXT_CONTRAST)) {
-    shade = scheme === 'dark' ? shade.lighten(LIGHTNESS_STEP) : shade.darken(LIGHTNESS_STEP);
-  }
+/** Also rotates amber and yellow towards orange, because darkening alone turns them brown. */
+function darkenShade(shade: Colord): Colord {
+  const isYellow = shade.hue() > ORANGE_HUE_DEG && shade.hue() < YELLOW_HUE_DEG;
+  return (isYellow ? shade.rotate(-HUE_STEP_DEG) : shade).darken(LIGHTNESS_STEP);
+}
+
+function deriveShade(
+  accent: Colord,
+  backgrounds: string[],
+  minContrast: number,
+  scheme: ColorScheme,
+): string {
+  const hasContrast = (color: Colord) =>
+    backgrounds.every((background) => color.contrast(background) >= minContrast);
+  // A shade of white or black is grey, which looks disabled.
+  if (!hasContrast(accent) && accent.toHsl().s <= MAX_NEUTRAL_SATURATION) return BASE_COLORS[scheme].text;
+
+  let shade = accent;
+  while (!hasContrast(shade)) shade = scheme === 'dark' ? shade.lighten(LIGHTNESS_STEP) : darkenShade(shade);
   return shade.toHex();
 }
 
 /** Blue, or magenta when the accent is itself blue. */
-function selectGuideColor(accentHex: string): string {
+function selectGuideColor(accentHex: string, scheme: ColorScheme): string {
   const hueDeg = colord(accentHex).hue();
-  return hueDeg > 185 && hueDeg < 275 ? '#ec4899' : '#3b82f6';
+  return hueDeg > 185 && hueDeg < 275 ? GUIDE_MAGENTA : GUIDE_BLUES[scheme];
 }
 
 export function createThemeColors(scheme: ColorScheme, accentHex: string): ThemeColors {
   const base = BASE_COLORS[scheme];
   const accent = colord(accentHex);
-  const accentTint = colord(base.card).mix(accent, TINT_RATIO).toHex();
+  const accentBorder = accent.contrast(base.card) < MIN_FILL_CONTRAST ? base.muted : accentHex;
+  const accentTint =
+    scheme === 'dark' ? DARK_TINT : colord(base.card).mix(accentBorder, LIGHT_TINT_RATIO).toHex();
   return {
     ...base,
     accent: accentHex,
     onAccent: accent.contrast('#000000') >= accent.contrast('#ffffff') ? '#000000' : '#ffffff',
-    accentText: deriveReadableShade(accentHex, [base.page, base.card, accentTint], scheme),
+    accentText: deriveShade(accent, [base.page, base.card, accentTint], MIN_TEXT_CONTRAST, scheme),
+    accentLine: deriveShade(accent, [base.page, base.card], MIN_GRAPHIC_CONTRAST, scheme),
     accentTint,
-    guide: selectGuideColor(accentHex),
-    accentBorder: accent.contrast(base.card) < MIN_FILL_CONTRAST ? base.muted : accentHex,
+    guide: selectGuideColor(accentHex, scheme),
+    accentBorder,
   };
 }

@@ -4,19 +4,14 @@ import { formatCount } from '../../format/measurements';
 import { Pill } from '../Pill';
 
 const RATING_LABELS: Record<BendStats['rating'], string> = {
-  straight: 'Straight',
+  straight: 'Mostly straight',
   flowing: 'Flowing',
   twisty: 'Twisty',
   veryTwisty: 'Very twisty',
 };
 
 export function BendsPill({ bends, className }: { bends: BendStats; className?: string }) {
-  const rating = RATING_LABELS[bends.rating];
-  return (
-    <Pill
-      icon={Spline}
-      label={bends.count === 0 ? rating : `${formatCount(bends.count, 'bend')} · ${rating}`}
-      className={className}
-    />
-  );
+  const label =
+    bends.count === 0 ? 'No bends' : `${RATING_LABELS[bends.rating]} · ${formatCount(bends.count, 'bend')}`;
+  return <Pill icon={Spline} label={label} className={className} />;
 }

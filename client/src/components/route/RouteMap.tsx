@@ -18,7 +18,8 @@ import { createRouteLines } from './route-lines';
 import { createEndMarkers, createPhotoMarkers, type PinnablePhoto } from './route-markers';
 
 const MAX_POINT_COUNT = 2000;
-const INLINE_PADDING = { top: 36, right: 36, bottom: 36, left: 36 };
+// The right padding keeps the route clear of the full-screen button.
+const INLINE_PADDING = { top: 32, right: 64, bottom: 32, left: 40 };
 const FULL_SCREEN_PADDING = { top: 112, right: 36, bottom: 72, left: 36 };
 
 interface RouteMapProps {
@@ -57,7 +58,7 @@ export function RouteMap({
     const outline = simplifySegments(segments, MAX_POINT_COUNT);
     return [
       ...createRouteLines('casing', outline, { color: colors.page, width: 8, zIndex: 1 }),
-      ...createRouteLines('route', outline, { color: colors.accentText, width: 4, zIndex: 2 }),
+      ...createRouteLines('route', outline, { color: colors.accentLine, width: 4, zIndex: 2 }),
     ];
   }, [lines, segments, colors]);
 

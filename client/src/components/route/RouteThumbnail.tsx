@@ -32,7 +32,7 @@ export function RouteThumbnail({ route, strokeWidth = 4, className }: RouteThumb
             strokeOpacity={0.18}
             strokeWidth={strokeWidth * 3}
           />
-          <Path {...LINE_PROPS} d={geometry.path} stroke={colors.accentText} strokeWidth={strokeWidth} />
+          <Path {...LINE_PROPS} d={geometry.path} stroke={colors.accentLine} strokeWidth={strokeWidth} />
           <Circle
             cx={geometry.start.x}
             cy={geometry.start.y}

@@ -53,7 +53,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
     <>
       <View className="gap-2">
         <Text role="heading" variant="display">
-          Check your e-mail
+          Check your inbox
         </Text>
         <Text color="muted">
           We sent a 6-digit code to <Text variant="bodyStrong">{email}</Text>.
@@ -70,7 +70,7 @@ export function CodeForm({ email, onChangeEmail }: { email: string; onChangeEmai
         isLoading={verification.isPending}
         onPress={() => verification.mutate(code)}
       />
-      <View className="flex-row flex-wrap justify-between">
+      <View className="flex-row flex-wrap justify-around">
         <Button label="Change e-mail" variant="plain" size="pill" onPress={onChangeEmail} />
         <Button
           label={remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}

@@ -35,7 +35,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
           Keep every bend.
         </Text>
         <Text color="muted">
-          Record your rides and share the good roads. Sign in or join with a code by e-mail.
+          Record your rides and share the good roads. Sign in or join: no password needed.
         </Text>
       </View>
       <FormField

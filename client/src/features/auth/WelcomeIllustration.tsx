@@ -1,4 +1,5 @@
 import { colord } from 'colord';
+import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../theme/theme-context';
 
@@ -12,8 +13,8 @@ const ROAD_PATH =
 const CENTER_LINE_PATH =
   'M227 244 C197 250 177 256 178 265 C181 278 284 274 282 297 C280 326 133 328 121 363 C114 385 160 403 209 420';
 
-/** A mountain road at sunset, in the theme's colours. It fills its parent and fades into the page. */
-export function WelcomeIllustration() {
+/** Anchored at its top, so that a short screen keeps the sun and loses the road. */
+function MountainRoad() {
   const { scheme, colors } = useTheme();
   const getRidgeColor = (index: number) =>
     colord(colors.muted)
@@ -21,25 +22,43 @@ export function WelcomeIllustration() {
       .toHex();
 
   return (
-    <Svg width="100%" height="100%" viewBox="0 0 390 420" preserveAspectRatio="xMidYMax slice">
+    <Svg width="100%" height="100%" viewBox="0 100 390 320" preserveAspectRatio="xMidYMin slice">
       <Defs>
         <LinearGradient id="welcomeSky" x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={colors.accent} stopOpacity={0} />
           <Stop offset="1" stopColor={colors.accent} stopOpacity={0.55} />
         </LinearGradient>
-        <LinearGradient id="welcomeFade" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.page} stopOpacity={0} />
-          <Stop offset="0.95" stopColor={colors.page} stopOpacity={1} />
-        </LinearGradient>
       </Defs>
-      <Rect y={20} width={390} height={230} fill="url(#welcomeSky)" />
-      <Circle cx={244} cy={176} r={48} fill={colors.accent} />
+      <Rect y={100} width={390} height={150} fill="url(#welcomeSky)" />
+      <Circle cx={244} cy={176} r={48} fill={colors.accentBorder} />
       {RIDGE_PATHS.map((path, index) => (
         <Path key={path} d={path} fill={getRidgeColor(index)} />
       ))}
       <Path d={ROAD_PATH} fill={scheme === 'dark' ? colors.page : colors.muted} />
       <Path d={CENTER_LINE_PATH} stroke={colors.accent} strokeWidth={3} strokeLinecap="round" fill="none" />
-      <Rect y={340} width={390} height={81} fill="url(#welcomeFade)" />
     </Svg>
+  );
+}
+
+/** A mountain road at sunset, in the theme's colours. It fills its parent and fades into the page. */
+export function WelcomeIllustration() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View className="absolute inset-0">
+        <MountainRoad />
+      </View>
+      <View className="absolute inset-x-0 bottom-0 h-1/4">
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id="welcomeFade" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.page} stopOpacity={0} />
+              <Stop offset="0.95" stopColor={colors.page} stopOpacity={1} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#welcomeFade)" />
+        </Svg>
+      </View>
+    </>
   );
 }

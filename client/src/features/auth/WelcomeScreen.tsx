@@ -15,11 +15,11 @@ export function WelcomeScreen() {
   return (
     <Screen>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerClassName="grow">
-        <View className="grow px-6 pb-6" style={{ paddingTop: insets.top + 24 }}>
-          <View aria-hidden className="absolute inset-0">
-            <WelcomeIllustration />
-          </View>
+        <View className="px-6" style={{ paddingTop: insets.top + 24 }}>
           <Wordmark />
+        </View>
+        <View aria-hidden className="min-h-6 grow overflow-hidden">
+          <WelcomeIllustration />
         </View>
         <View className="gap-4 px-6" style={{ paddingBottom: insets.bottom + 12 }}>
           {isCodeSent ? (

@@ -6,6 +6,7 @@ import type { BadgeStatus } from './badge-status';
 import { BadgeMark } from './BadgeMark';
 
 const PARTICLE_COUNT = 14;
+const HEADER_AND_TOAST_HEIGHT = 120;
 
 const MARK_ANIMATION = {
   animationName: {
@@ -30,36 +31,35 @@ const PARTICLE_ANIMATIONS = Array.from({ length: PARTICLE_COUNT }, (_, index) =>
   } satisfies CSSAnimationProperties;
 });
 
-/** Drawn over the header's title, between its buttons, so it covers no control. Touches pass through it. */
+/** Floats over the content. Touches pass through it. */
 export function BadgeCelebration({ badge }: { badge: BadgeStatus }) {
   const { top } = useSafeAreaInsets();
   const isAnimated = !useReducedMotion();
 
   return (
     <View
-      className="pointer-events-none absolute left-[52px] right-[100px] h-14 justify-center"
-      style={{ top }}
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ top: top + HEADER_AND_TOAST_HEIGHT }}
     >
-      <View
-        role="status"
-        className="flex-row items-center gap-2 rounded-full border border-accentBorder bg-accent p-0.5 pr-3"
-      >
+      <View role="status" className="flex-row items-center gap-3 rounded-full bg-text p-1.5 pr-6">
         <View className="items-center justify-center">
           {isAnimated &&
             PARTICLE_ANIMATIONS.map((animation, index) => (
               <Animated.View key={index} style={[{ position: 'absolute' }, animation]}>
-                <View className={`h-1 w-2.5 rounded-full ${index % 2 === 0 ? 'bg-accentText' : 'bg-text'}`} />
+                <View
+                  className={`h-1 w-2.5 rounded-full ${index % 2 === 0 ? 'bg-accentLine' : 'bg-accent'}`}
+                />
               </Animated.View>
             ))}
           <Animated.View style={isAnimated ? MARK_ANIMATION : undefined}>
-            <BadgeMark badge={badge} size={44} />
+            <BadgeMark badge={badge} size={52} />
           </Animated.View>
         </View>
-        <View className="flex-1">
-          <Text variant="overline" color="onAccent" numberOfLines={1} allowFontScaling={false}>
+        <View>
+          <Text variant="overline" color="page" numberOfLines={1} allowFontScaling={false}>
             Badge earned
           </Text>
-          <Text variant="bodyStrong" color="onAccent" numberOfLines={1} allowFontScaling={false}>
+          <Text variant="bodyStrong" color="page" numberOfLines={1} allowFontScaling={false}>
             {badge.name}
           </Text>
         </View>

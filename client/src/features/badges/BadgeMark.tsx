@@ -11,7 +11,7 @@ const RING_LENGTH = 2 * Math.PI * RING.r;
 export function BadgeMark({ badge, size }: { badge: BadgeStatus; size: number }) {
   const { colors } = useTheme();
   const { strokePath, fillPath } = BADGE_ARTWORK[badge.code];
-  const artworkColor = badge.isEarned ? colors.accentText : colors.muted;
+  const artworkColor = badge.isEarned ? colors.accentLine : colors.muted;
 
   return (
     <View aria-hidden>

@@ -1,42 +1,33 @@
 import { LIMITS } from '@bendline/core/limits';
-import { commentInputSchema, type CommentInput } from '@bendline/core/schemas/comment';
-import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { commentInputSchema, type PostComment } from '@bendline/core/schemas/comment';
 import Send from 'lucide-react-native/icons/send-horizontal';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useRuntime } from '../../app-shell/runtime-context';
 import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
 import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen';
-import { addCachedComment } from './comment-cache';
+import { useSendComment } from './use-send-comment';
 
-const MIN_INPUT_HEIGHT = 44;
-const MAX_LINE_COUNT = 3;
+const MIN_LENGTH_WITH_COUNTER = 400;
 
 const commentFormSchema = commentInputSchema.pick({ text: true });
 
 interface CommentFormProps {
   postId: string;
+  listedComments: readonly PostComment[];
   onSent: () => void;
 }
 
-export function CommentForm({ postId, onSent }: CommentFormProps) {
-  const { api, queryClient } = useRuntime();
+export function CommentForm({ postId, listedComments, onSent }: CommentFormProps) {
   const form = useForm({ resolver: createSchemaResolver(commentFormSchema), defaultValues: { text: '' } });
-  const isEmpty = useWatch({ control: form.control, name: 'text' }).trim() === '';
-  const mutation = useMutation({
-    mutationFn: (body: CommentInput) => api.createComment({ params: { id: postId }, body }),
-  });
-  const failedComment = mutation.isError ? mutation.variables : undefined;
+  const draftText = useWatch({ control: form.control, name: 'text' }).trim();
+  const sendComment = useSendComment(postId, listedComments);
 
   const submitComment = createSubmitHandler(form, async ({ text }) => {
-    // A retry reuses the id, because the failed request may have reached the server.
-    const id = failedComment?.text === text ? failedComment.id : randomUUID();
-    addCachedComment(queryClient, await mutation.mutateAsync({ id, text }));
+    await sendComment(text);
     // Text that was typed during the request stays in the input.
     if (form.getValues('text').trim() === text) form.reset();
     onSent();
@@ -49,19 +40,18 @@ export function CommentForm({ postId, onSent }: CommentFormProps) {
         control={form.control}
         name="text"
         label="Your comment"
-        isLabelHidden={isEmpty}
+        isLabelHidden={draftText.length < MIN_LENGTH_WITH_COUNTER}
         placeholder="Add a comment"
         characterLimit={LIMITS.commentLength}
         multiline
-        numberOfLines={isEmpty ? 1 : MAX_LINE_COUNT}
-        style={{ minHeight: MIN_INPUT_HEIGHT }}
+        isCompact
         trailing={
           <View className="self-end">
             <IconButton
               icon={Send}
               label="Send comment"
               color="accentText"
-              isDisabled={isEmpty || form.formState.isSubmitting}
+              isDisabled={draftText === '' || form.formState.isSubmitting}
               onPress={submitComment}
             />
           </View>

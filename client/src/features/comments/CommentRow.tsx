@@ -2,7 +2,7 @@ import type { PostComment } from '@bendline/core/schemas/comment';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { useRuntime } from '../../app-shell/runtime-context';
 import { ActionMenu } from '../../components/ActionMenu';

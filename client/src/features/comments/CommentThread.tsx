@@ -81,6 +81,7 @@ export function CommentThread({ post, header, opensAtComments, onRefresh }: Comm
       />
       <CommentForm
         postId={post.id}
+        listedComments={query.data ?? []}
         onSent={() => {
           pendingScrollTarget.current = 'last';
         }}

@@ -61,6 +61,9 @@ export function ComposerForm({ ride }: { ride: RideDetail }) {
   return (
     <>
       <ScreenScrollView>
+        {ride.photos.length > 0 && (
+          <PhotoSelector photos={ride.photos} selectedIds={photoIds.value} onChange={photoIds.onChange} />
+        )}
         <FormField
           control={form.control}
           name="caption"
@@ -69,9 +72,6 @@ export function ComposerForm({ ride }: { ride: RideDetail }) {
           characterLimit={LIMITS.captionLength}
           multiline
         />
-        {ride.photos.length > 0 && (
-          <PhotoSelector photos={ride.photos} selectedIds={photoIds.value} onChange={photoIds.onChange} />
-        )}
         <VisibilityPicker value={visibility.value} onChange={visibility.onChange} />
         <PostPreviewCard ride={ride} hideEnds={hideEnds.value} onHideEndsChange={hideEnds.onChange} />
       </ScreenScrollView>

@@ -1,5 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -15,22 +18,25 @@ interface PhotoSelectorProps {
 function SelectionBadge({ position }: { position: number }) {
   return (
     <View
-      className={`absolute right-1.5 top-1.5 h-7 w-7 items-center justify-center rounded-full border-2 border-white ${position > 0 ? 'bg-accent' : 'bg-scrim'}`}
+      className={`absolute right-1.5 top-1.5 h-7 w-7 items-center justify-center rounded-full border-2 border-white ${position > 0 ? 'bg-accent' : 'bg-page'}`}
     >
-      {position > 0 && (
+      {position > 0 ? (
         <Text variant="captionStrong" color="onAccent" allowFontScaling={false}>
           {position}
         </Text>
+      ) : (
+        <Icon icon={Plus} size={16} />
       )}
     </View>
   );
 }
 
 export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorProps) {
+  const hasSelection = selectedIds.length > 0;
   const unselectedIds = photos.map(({ id }) => id).filter((id) => !selectedIds.includes(id));
   const bulkAction =
     unselectedIds.length > 0
-      ? { label: 'Select all', onPress: () => onChange([...selectedIds, ...unselectedIds]) }
+      ? { label: 'Add all', onPress: () => onChange([...selectedIds, ...unselectedIds]) }
       : { label: 'Clear', onPress: () => onChange([]) };
 
   function togglePhoto(photoId: string) {
@@ -40,21 +46,23 @@ export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorPr
   }
 
   return (
-    <View className="-mx-4 -mt-3">
-      <View className="flex-row items-center justify-between pl-4">
-        <Text variant="smallStrong" className="shrink">
-          Photos{' '}
+    <Card className="gap-2 py-3">
+      <View className="flex-row items-center gap-3 px-4">
+        <View className="flex-1">
+          <Text variant="bodyStrong">{hasSelection ? 'Photos' : 'Add your photos'}</Text>
           <Text variant="small" color="muted">
-            · {selectedIds.length} of {photos.length} included
+            {hasSelection
+              ? `${selectedIds.length} of ${photos.length} in this post`
+              : 'Private until you add them.'}
           </Text>
-        </Text>
-        <Button {...bulkAction} variant="plain" size="pill" />
+        </View>
+        <Button {...bulkAction} variant={hasSelection ? 'secondary' : 'primary'} size="pill" />
       </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-0.5 px-3"
       >
         {photos.map(({ id, url }, index) => (
           <Touchable
@@ -63,12 +71,13 @@ export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorPr
             aria-checked={selectedIds.includes(id)}
             aria-label={`Include photo ${index + 1}`}
             onPress={() => togglePhoto(id)}
+            className={`rounded-panel border-2 p-0.5 ${selectedIds.includes(id) ? 'border-accentLine' : 'border-card'}`}
           >
-            <Photo url={url} size="thumbnail" className="h-24 w-24 rounded-panel bg-border" />
+            <Photo url={url} size="thumbnail" className="h-20 w-20 rounded-control bg-border" />
             <SelectionBadge position={selectedIds.indexOf(id) + 1} />
           </Touchable>
         ))}
       </ScrollView>
-    </View>
+    </Card>
   );
 }

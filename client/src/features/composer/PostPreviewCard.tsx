@@ -1,3 +1,4 @@
+import type { PostPreview } from '@bendline/core/schemas/post';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -6,6 +7,7 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { PostMap } from '../feed/PostMap';
 import { PostStats } from '../feed/PostStats';
+import { usePostSegments } from '../feed/use-post-segments';
 import type { RideDetail } from '../rides/use-ride';
 import { usePostPreview } from './use-post-preview';
 
@@ -22,6 +24,18 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
     <View className={`h-8 w-[52px] justify-center rounded-full border-2 px-1 ${trackClass}`}>
       <View className={`h-5 w-5 rounded-full ${isOn ? 'bg-onAccent' : 'bg-muted'}`} />
     </View>
+  );
+}
+
+function PreviewContent({ preview }: { preview: PostPreview }) {
+  const segments = usePostSegments(preview);
+  return (
+    <>
+      <PostMap segments={segments} distanceM={preview.distanceM} className="h-52 border-y border-border" />
+      <View className="px-4 py-3">
+        <PostStats stats={preview} />
+      </View>
+    </>
   );
 }
 
@@ -43,12 +57,7 @@ export function PostPreviewCard({ ride, hideEnds, onHideEndsChange }: PostPrevie
           onPress={() => onHideEndsChange(!hideEnds)}
         />
         {preview ? (
-          <>
-            <PostMap post={preview} className="h-52 border-y border-border" />
-            <View className="px-4 py-3">
-              <PostStats stats={preview} />
-            </View>
-          </>
+          <PreviewContent preview={preview} />
         ) : (
           <SkeletonGroup>
             <Skeleton className="h-52" />

@@ -3,13 +3,13 @@ import type { FeedScope, PostCard as PostCardData } from '@bendline/core/schemas
 import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
-import type { BottomTabNavigationProp } from 'expo-router/js-tabs';
 import Route from 'lucide-react-native/icons/route';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { queryKeys } from '../../api/query-keys';
 import { useRuntime } from '../../app-shell/runtime-context';
+import { useTabPress } from '../../app-shell/use-tab-press';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { SkeletonGroup } from '../../components/Skeleton';
@@ -55,7 +55,7 @@ function renderPost({ item }: { item: PostCardData }) {
 /** An unselected list stays mounted and laid out, so it keeps its scroll position. */
 export function FeedList({ scope, isSelected }: { scope: FeedScope; isSelected: boolean }) {
   const { api, queryClient } = useRuntime();
-  const navigation = useNavigation<BottomTabNavigationProp<{ index: undefined }>>();
+  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<PostCardData>>(null);
   const query = useInfiniteQuery({ ...createFeedQueryOptions(api, scope), select: flattenPosts });
 
@@ -64,12 +64,11 @@ export function FeedList({ scope, isSelected }: { scope: FeedScope; isSelected: 
     return refreshFeed(queryClient, api, scope);
   }
 
-  const handleTabPress = useEffectEvent(() => {
+  useTabPress(() => {
     if (!isSelected || !navigation.isFocused()) return;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     void refreshList();
   });
-  useEffect(() => navigation.addListener('tabPress', () => handleTabPress()), [navigation]);
 
   return (
     <View
@@ -90,7 +89,7 @@ export function FeedList({ scope, isSelected }: { scope: FeedScope; isSelected: 
         // iOS ignores a tap on the status bar if more than one scroll view has scrollsToTop.
         scrollsToTop={isSelected}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={PendingPosts}
+        ListHeaderComponent={<PendingPosts publishedPosts={query.data} />}
         emptyState={<EmptyState {...EMPTY_STATES[scope]} />}
         skeleton={
           <SkeletonGroup className="gap-4">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { requestConfirmation } from '../../components/confirmation';
-import { Icon } from '../../components/Icon';
+import { IconLabel } from '../../components/IconLabel';
 import { RouteThumbnail } from '../../components/route/RouteThumbnail';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
@@ -29,7 +29,6 @@ async function cancelPost(post: PendingPost) {
 }
 
 function PendingPostCard({ post }: { post: PendingPost }) {
-  const { label, icon, color } = STATES[post.state];
   return (
     <Card role="group" aria-label="Unpublished post" className="mb-4 gap-3 p-3">
       <View className="flex-row items-center gap-3">
@@ -42,11 +41,8 @@ function PendingPostCard({ post }: { post: PendingPost }) {
           <Text variant="bodyStrong" numberOfLines={1}>
             {post.caption || (post.ride?.title ?? 'Your ride')}
           </Text>
-          <View aria-live="polite" className="flex-row items-center gap-1.5">
-            <Icon icon={icon} size={16} color={color} />
-            <Text variant="smallStrong" color={color} className="shrink">
-              {label}
-            </Text>
+          <View aria-live="polite">
+            <IconLabel variant="smallStrong" {...STATES[post.state]} />
           </View>
         </View>
         <Button
@@ -68,6 +64,9 @@ function PendingPostCard({ post }: { post: PendingPost }) {
   );
 }
 
-export function PendingPosts() {
-  return usePendingPosts().map((post) => <PendingPostCard key={post.id} post={post} />);
+/** Omits `publishedPosts`, because a post can reach the feed before the upload queue is read again. */
+export function PendingPosts({ publishedPosts = [] }: { publishedPosts?: readonly { id: string }[] }) {
+  return usePendingPosts()
+    .filter((post) => !publishedPosts.some(({ id }) => id === post.id))
+    .map((post) => <PendingPostCard key={post.id} post={post} />);
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Pill } from '../../components/Pill';
+import { IconLabel } from '../../components/IconLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRelativeTime } from './use-relative-time';
@@ -21,12 +21,14 @@ export function PostAuthor({ post, className = '' }: { post: PostCard; className
         <Text variant="bodyStrong" numberOfLines={1}>
           {author.displayName}
         </Text>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {relativeTime}
-          {bikeName !== null && ` · ${bikeName}`}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="small" color="muted" numberOfLines={1} className="shrink">
+            {relativeTime}
+            {bikeName !== null && ` · ${bikeName}`}
+          </Text>
+          {visibility === 'followers' && <IconLabel icon={Users} label="Followers" color="accentText" />}
+        </View>
       </View>
-      {visibility === 'followers' && <Pill icon={Users} label="Followers" />}
     </Touchable>
   );
 }

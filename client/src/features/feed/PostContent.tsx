@@ -1,8 +1,7 @@
-import { decodePolyline } from '@bendline/core/geo/polyline';
 import type { Post } from '@bendline/core/schemas/post';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,18 +16,25 @@ import { LikeButton } from './LikeButton';
 import { PostAuthor } from './PostAuthor';
 import { PostMap } from './PostMap';
 import { PostStats } from './PostStats';
+import { usePostSegments } from './use-post-segments';
 
 /** Everything on Post Detail above the comments. */
 export function PostContent({ post }: { post: Post }) {
   const [galleryIndex, setGalleryIndex] = useState<number | null>(null);
-  const segments = useMemo(() => post.route.map(decodePolyline), [post.route]);
+  const segments = usePostSegments(post);
 
   return (
     <View className="gap-4 px-4 pb-2 pt-4">
       <PostAuthor post={post} />
       {post.caption !== '' && <Text selectable>{post.caption}</Text>}
       <Card>
-        <PostMap post={post} photos={post.photos} onPhotoPress={setGalleryIndex} className="h-72" />
+        <PostMap
+          segments={segments}
+          distanceM={post.distanceM}
+          photos={post.photos}
+          onPhotoPress={setGalleryIndex}
+          className="h-72"
+        />
         <View className="gap-3 border-t border-border p-4">
           <PostStats stats={post} isLarge />
           {post.route.length > 0 && (

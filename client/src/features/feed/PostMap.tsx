@@ -1,12 +1,12 @@
-import { decodePolyline } from '@bendline/core/geo/polyline';
-import type { PostPhoto, PostPreview } from '@bendline/core/schemas/post';
-import { useMemo } from 'react';
+import type { Segments } from '@bendline/core/geo/coordinate';
+import type { PostPhoto } from '@bendline/core/schemas/post';
 import { View } from 'react-native';
 import { RouteMap } from '../../components/route/RouteMap';
-import { RoutePicture } from './RoutePicture';
+import { RoutePicture } from '../../components/route/RoutePicture';
 
 interface PostMapProps {
-  post: PostPreview;
+  segments: Segments;
+  distanceM: number;
   photos?: PostPhoto[];
   /** Receives the index in `photos`. */
   onPhotoPress?: (index: number) => void;
@@ -15,13 +15,12 @@ interface PostMapProps {
 }
 
 /** The visible route on a map, or "Route hidden" if none of it is visible. */
-export function PostMap({ post, photos, onPhotoPress, className }: PostMapProps) {
-  const segments = useMemo(() => post.route.map(decodePolyline), [post.route]);
+export function PostMap({ segments, distanceM, photos, onPhotoPress, className }: PostMapProps) {
   if (segments.length > 0)
     return <RouteMap segments={segments} photos={photos} onPhotoPress={onPhotoPress} className={className} />;
   return (
     <View className={`overflow-hidden ${className}`}>
-      <RoutePicture thumbnailRoute={[]} distanceM={post.distanceM} />
+      <RoutePicture thumbnailRoute={[]} distanceM={distanceM} />
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Photo } from '../../components/Photo';
 import { Pill } from '../../components/Pill';
 import { BendsPill } from '../../components/route/BendsPill';
+import { RoutePicture } from '../../components/route/RoutePicture';
 import { RouteThumbnail } from '../../components/route/RouteThumbnail';
-import { RoutePicture } from './RoutePicture';
 
 type PostMediaProps = Pick<PostCard, 'thumbnailRoute' | 'distanceM' | 'bends' | 'photoUrl' | 'photoCount'>;
 

@@ -1,13 +1,12 @@
 import type { Post } from '@bendline/core/schemas/post';
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Share from 'lucide-react-native/icons/share-2';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { queryKeys } from '../../api/query-keys';
-import { navigateBack } from '../../app-shell/navigation';
 import { useRuntime } from '../../app-shell/runtime-context';
+import { useCloseScreen } from '../../app-shell/use-close-screen';
 import { ActionMenu } from '../../components/ActionMenu';
 import { requestConfirmation } from '../../components/confirmation';
 import { IconButton } from '../../components/IconButton';
@@ -47,15 +46,10 @@ function useDeletePost({ id, author }: Post, onDeleted: () => void) {
 /** The header buttons of Post Detail. */
 export function PostMenu({ post }: { post: Post }) {
   const { share } = useRuntime().services;
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOwnPost = useViewerId() === post.author.id;
   const deletePost = useDeletePost(post, closeScreen);
   const blockRider = useBlockRider();
-
-  function closeScreen() {
-    // The rider may have left during the request.
-    if (navigation.isFocused()) navigateBack();
-  }
 
   function sharePost() {
     const message = `A ride by ${post.author.displayName} on Bendline: ${buildPostLink(post.id)}`;

@@ -23,7 +23,7 @@ export function BikeIllustration() {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 180" preserveAspectRatio="xMidYMax slice">
       <Rect width={360} height={180} fill={skyColor} />
-      <Circle cx={60} cy={42} r={20} fill={colors.accent} />
+      <Circle cx={60} cy={42} r={20} fill={colors.accentBorder} />
       {LANDSCAPE_PATHS.map((path, index) => (
         <Path key={path} d={path} fill={getLandscapeColor(index)} />
       ))}
@@ -31,7 +31,7 @@ export function BikeIllustration() {
         {WHEEL_CENTERS_X.map((centerX) => (
           <G key={centerX}>
             <Circle cx={centerX} cy={WHEEL_CENTER_Y} r={28} stroke={colors.text} strokeWidth={8} />
-            <Circle cx={centerX} cy={WHEEL_CENTER_Y} r={20} stroke={colors.accentText} strokeWidth={1.5} />
+            <Circle cx={centerX} cy={WHEEL_CENTER_Y} r={20} stroke={colors.accentLine} strokeWidth={1.5} />
             <Circle cx={centerX} cy={WHEEL_CENTER_Y} r={8} fill={colors.muted} />
           </G>
         ))}
@@ -48,7 +48,7 @@ export function BikeIllustration() {
         <Path d="M204 105 C218 110 214 142 196 142 H156" stroke={colors.muted} strokeWidth={4.5} />
         <Path d="M156 141 L118 136" stroke={colors.muted} strokeWidth={8} />
         {/* Front mudguard */}
-        <Path d="M224 98 A37 37 0 0 1 266 94" stroke={colors.accentText} strokeWidth={4} />
+        <Path d="M224 98 A37 37 0 0 1 266 94" stroke={colors.accentLine} strokeWidth={4} />
       </G>
       {/* Seat and headlight */}
       <Path d="M122 77 C138 81 152 82 166 80 V91 H122Z" fill={colors.text} />

@@ -42,7 +42,7 @@ export function BikeImageTile({
         aria-label={isCover ? `${label}, cover` : label}
         disabled={isDisabled}
         onPress={() => setIsSheetOpen(true)}
-        className={`flex-1 items-start overflow-hidden rounded-panel border-2 bg-card p-1 ${isCover ? 'border-accentText' : 'border-border'}`}
+        className={`flex-1 items-start overflow-hidden rounded-panel border-2 bg-card p-1 ${isCover ? 'border-accentLine' : 'border-border'}`}
       >
         <Photo url={image.url} size="thumbnail" className="absolute inset-0" />
         {upload.status !== 'uploaded' && <View className="absolute inset-0 bg-scrim" />}

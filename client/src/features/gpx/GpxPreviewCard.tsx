@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { BendsPill } from '../../components/route/BendsPill';
+import { ContourBackground } from '../../components/route/ContourBackground';
 import { RouteThumbnail } from '../../components/route/RouteThumbnail';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -32,11 +33,11 @@ export function GpxPreviewCard({ fileName, content }: { fileName: string; conten
 
   return (
     <Card role="group" aria-label={fileName}>
-      <RouteThumbnail
-        route={shape.route}
-        strokeWidth={3}
-        className="h-40 border-b border-border bg-page p-4"
-      />
+      <View className="overflow-hidden border-b border-border bg-page">
+        <ContourBackground seed={content.lengthM} />
+        <RouteThumbnail route={shape.route} strokeWidth={2.5} className="h-48 px-6 pb-4 pt-10" />
+        <BendsPill bends={shape.bends} className="absolute left-3 top-3" />
+      </View>
       <View className="gap-3 p-4">
         <View className="gap-1">
           <Text variant="heading" numberOfLines={2}>
@@ -46,10 +47,9 @@ export function GpxPreviewCard({ fileName, content }: { fileName: string; conten
             {describeContent(content)}
           </Text>
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
+        <View className="flex-row gap-5">
           <Stat label="Distance" {...formatDistance(ride?.stats.distanceM ?? content.lengthM, units)} />
-          {ride && <Stat label="Moving" {...formatDuration(ride.stats.movingSeconds)} />}
-          <BendsPill bends={shape.bends} />
+          {ride && <Stat label="Moving time" {...formatDuration(ride.stats.movingSeconds)} />}
         </View>
         <View className="gap-2">
           {ride && <SaveRideButton ride={ride} name={content.name} />}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../app-shell/runtime-context';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,6 +36,7 @@ export function RecordScreen() {
   const recorder = useRecorder();
   const rideState = useRideState();
   const { bikeId, selectBike } = useRideBike();
+  const [isHeadingUp, setIsHeadingUp] = useState(false);
   const access = useLocationAccess();
   const locationProblem = access ? findLocationProblem(access) : null;
   const isLocationAvailable = access?.foreground === 'granted' && access.isEnabled;
@@ -51,12 +52,12 @@ export function RecordScreen() {
   if (locationProblem && rideState === null) return <LocationProblemScreen problem={locationProblem} />;
   return (
     <Screen>
-      <RecordMap>
-        <View className="flex-row items-center justify-between gap-2">
+      <RecordMap isHeadingUp={isHeadingUp} onHeadingUpChange={setIsHeadingUp}>
+        <View className="-mb-2.5 flex-row items-center justify-between gap-2">
           <SignalPill isOnStandby={access?.foreground === 'undetermined'} />
           <BikePill bikeId={bikeId} onSelect={selectBike} />
         </View>
-        <RouteProgressCard />
+        <RouteProgressCard isHeadingUp={isHeadingUp} />
         <RecordWarning locationProblem={locationProblem} />
       </RecordMap>
       <RecordPanel bikeId={bikeId} />

@@ -28,8 +28,8 @@ export function RecoveryDialog() {
       onDismiss={() => setIsOpen(false)}
     >
       <View className="mb-2 flex-row rounded-panel border border-border bg-card py-3">
-        <DistanceStat className="flex-1 items-center" />
-        <ElapsedTimeStat className="flex-1 items-center" />
+        <DistanceStat isLarge className="flex-1 items-center" />
+        <ElapsedTimeStat isLarge className="flex-1 items-center" />
       </View>
       <Button label="Resume" onPress={resumeOnRecordScreen} className="h-16" />
       <Button label="Finish" variant="secondary" onPress={finishRide} className="h-16" />

@@ -1,23 +1,11 @@
 import type { Account, Profile } from '@bendline/core/schemas/user';
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { IconLabel } from '../../components/IconLabel';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { ProfileAvatar } from './ProfileAvatar';
-
-function ProfileDetail({ icon, text }: { icon: LucideIcon; text: string }) {
-  return (
-    <View className="max-w-full flex-row items-center gap-1.5">
-      <Icon icon={icon} size={16} color="muted" />
-      <Text variant="small" color="muted" className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
 
 export function ProfileIdentity({ rider }: { rider: Account | Profile }) {
   const { bio, homeRegion, ridingSince } = rider;
@@ -38,8 +26,10 @@ export function ProfileIdentity({ rider }: { rider: Account | Profile }) {
       {bio !== null && <Text className="text-center">{bio}</Text>}
       {(homeRegion !== null || ridingSince !== null) && (
         <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
-          {homeRegion !== null && <ProfileDetail icon={MapPin} text={homeRegion} />}
-          {ridingSince !== null && <ProfileDetail icon={CalendarDays} text={`Riding since ${ridingSince}`} />}
+          {homeRegion !== null && <IconLabel variant="small" icon={MapPin} label={homeRegion} />}
+          {ridingSince !== null && (
+            <IconLabel variant="small" icon={CalendarDays} label={`Riding since ${ridingSince}`} />
+          )}
         </View>
       )}
     </View>

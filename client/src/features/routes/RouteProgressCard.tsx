@@ -5,19 +5,26 @@ import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Stat } from '../../components/Stat';
 import { showErrorToast } from '../../components/toast';
-import { formatDistance } from '../../format/measurements';
+import { useIsShortScreen } from '../../components/use-is-short-screen';
+import { formatDistance, joinMeasurement } from '../../format/measurements';
 import { useUnits } from '../settings/settings-store';
 import { useRouteFollower, useRouteFollowerState } from './route-follower-context';
 import { RouteStatus } from './RouteStatus';
+import { useRouteProgress } from './use-route-progress';
 
-export function RouteProgressCard() {
+/** On a short screen the figures become one line of the status, so that the map stays visible. */
+export function RouteProgressCard({ isHeadingUp }: { isHeadingUp: boolean }) {
   const follower = useRouteFollower();
-  const { route, progress } = useRouteFollowerState((state) => state);
+  const route = useRouteFollowerState((state) => state.route);
+  const progress = useRouteProgress();
   const units = useUnits();
+  const isCompact = useIsShortScreen();
   if (!route || !progress) return null;
 
   const { completedM, lengthM } = progress;
   const fraction = lengthM > 0 ? completedM / lengthM : 1;
+  const percent = String(Math.floor(fraction * 100));
+  const remainingDistance = formatDistance(lengthM - completedM, units);
 
   async function confirmAndStop(accountId: string) {
     const isConfirmed = await requestConfirmation({
@@ -29,9 +36,14 @@ export function RouteProgressCard() {
   }
 
   return (
-    <View className="rounded-card border border-border bg-translucent pb-3">
+    <View className="rounded-panel border border-border bg-translucent pb-2.5">
       <View className="flex-row items-center pl-4">
-        <RouteStatus route={route} progress={progress} />
+        <RouteStatus
+          route={route}
+          progress={progress}
+          isHeadingUp={isHeadingUp}
+          summary={isCompact ? `${percent}% · ${joinMeasurement(remainingDistance)} left` : undefined}
+        />
         <IconButton
           icon={X}
           label="Close route"
@@ -40,13 +52,15 @@ export function RouteProgressCard() {
           onPress={() => void confirmAndStop(route.accountId).catch(showErrorToast)}
         />
       </View>
-      <View className="-mt-1 gap-1.5 px-4">
+      <View className="gap-1.5 px-4">
         <ProgressBar label="Route progress" fraction={fraction} />
-        <View className="flex-row justify-between">
-          <Stat label="Done" {...formatDistance(completedM, units)} />
-          <Stat label="Route" value={String(Math.floor(fraction * 100))} unit="%" className="items-center" />
-          <Stat label="Left" {...formatDistance(lengthM - completedM, units)} className="items-end" />
-        </View>
+        {!isCompact && (
+          <View className="flex-row">
+            <Stat label="Done" {...formatDistance(completedM, units)} className="flex-1" />
+            <Stat label="Route" value={percent} unit="%" className="flex-1 items-center" />
+            <Stat label="Left" {...remainingDistance} className="flex-1 items-end" />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ import { Text, type TextColor } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { Touchable } from '../../components/Touchable';
 import { formatNearbyDistance, joinMeasurement } from '../../format/measurements';
-import { useRecorderState } from '../record/recorder-context';
+import { useVisibleState } from '../record/live/use-visible-state';
 import { useUnits } from '../settings/settings-store';
 import { describeDirection } from './direction';
 import type { FollowedRoute } from './route-follower';
@@ -52,29 +52,38 @@ function StatusLine({ icon, title, detail, color = 'text', rotationDeg = 0 }: St
   );
 }
 
-function OffRouteStatus({
-  rejoin,
-  hasJoined,
-}: {
+interface OffRouteStatusProps {
   rejoin: NonNullable<RouteProgress['rejoin']>;
   hasJoined: boolean;
-}) {
+  isHeadingUp: boolean;
+}
+
+/** The arrow is parallel to the rejoin line on the map. */
+function OffRouteStatus({ rejoin, hasJoined, isHeadingUp }: OffRouteStatusProps) {
   const units = useUnits();
-  const headingDeg = useRecorderState((state) => state.headingDeg);
+  const headingDeg = useVisibleState((state) => state.headingDeg);
   useEffect(() => playHaptic('warning'), []);
 
   return (
     <StatusLine
       icon={ArrowUp}
       color={hasJoined ? 'warning' : 'text'}
-      rotationDeg={rejoin.bearingDeg - (headingDeg ?? 0)}
+      rotationDeg={rejoin.bearingDeg - (isHeadingUp ? (headingDeg ?? 0) : 0)}
       title={hasJoined ? 'Off route' : 'Ride to the route'}
       detail={`${joinMeasurement(formatNearbyDistance(rejoin.distanceM, units))} ${describeDirection(rejoin.bearingDeg, headingDeg)}`}
     />
   );
 }
 
-export function RouteStatus({ route, progress }: { route: FollowedRoute; progress: RouteProgress }) {
+interface RouteStatusProps {
+  route: FollowedRoute;
+  progress: RouteProgress;
+  isHeadingUp: boolean;
+  /** Shown under the route's title while there is nothing else to report. */
+  summary?: string;
+}
+
+export function RouteStatus({ route, progress, isHeadingUp, summary }: RouteStatusProps) {
   const follower = useRouteFollower();
 
   function reverseRoute() {
@@ -82,10 +91,17 @@ export function RouteStatus({ route, progress }: { route: FollowedRoute; progres
     follower.followRoute(route.accountId, route.title, reversedSegments).catch(showErrorToast);
   }
 
-  if (progress.rejoin) return <OffRouteStatus rejoin={progress.rejoin} hasJoined={progress.completedM > 0} />;
+  if (progress.rejoin)
+    return (
+      <OffRouteStatus
+        rejoin={progress.rejoin}
+        hasJoined={progress.completedM > 0}
+        isHeadingUp={isHeadingUp}
+      />
+    );
   if (progress.status === 'finished')
     return <StatusLine icon={Flag} color="success" title="Route complete" detail={route.title} />;
-  if (progress.status !== 'wrongWay') return <StatusLine icon={Route} title={route.title} />;
+  if (progress.status !== 'wrongWay') return <StatusLine icon={Route} title={route.title} detail={summary} />;
   return (
     <Touchable onPress={reverseRoute} className="min-h-16 flex-1">
       <StatusLine icon={Undo} color="warning" title="Wrong way" detail="Tap to reverse the route" />

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { IconLabel } from '../rides/IconLabel';
+import { IconLabel } from '../../components/IconLabel';
 import type { SyncStatus } from './use-sync-status';
 
 const LABELS = {

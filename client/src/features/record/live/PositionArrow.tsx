@@ -6,7 +6,7 @@ export function PositionArrow({ hasHeading }: { hasHeading: boolean }) {
   const { colors } = useTheme();
   return (
     <Svg width={60} height={60} viewBox="-30 -30 60 60">
-      <Circle r={30} fill={colors.accentText} opacity={0.18} />
+      <Circle r={30} fill={colors.accentLine} opacity={0.18} />
       <Circle r={18} fill={colors.accent} stroke={colors.text} strokeWidth={2.5} />
       {hasHeading ? (
         <Path

@@ -16,13 +16,19 @@ const LOOK_AHEAD_FRACTION = 0.4;
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 
-/** The live map with its camera button. `children` are stacked over its top edge. */
-export function RecordMap({ children }: { children: ReactNode }) {
+interface RecordMapProps {
+  isHeadingUp: boolean;
+  onHeadingUpChange: (isHeadingUp: boolean) => void;
+  /** Stacked over the map's top edge. */
+  children: ReactNode;
+}
+
+/** The live map with its camera button. */
+export function RecordMap({ isHeadingUp, onHeadingUpChange, children }: RecordMapProps) {
   const { top } = useSafeAreaInsets();
   const [mapHeight, setMapHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [isFollowing, setIsFollowing] = useState(true);
-  const [isHeadingUp, setIsHeadingUp] = useState(false);
   const topPadding = Math.max(overlayHeight, isHeadingUp ? mapHeight * LOOK_AHEAD_FRACTION : 0);
 
   function followPosition() {
@@ -32,7 +38,7 @@ export function RecordMap({ children }: { children: ReactNode }) {
 
   function toggleOrientation() {
     playHaptic('tap');
-    setIsHeadingUp(!isHeadingUp);
+    onHeadingUpChange(!isHeadingUp);
   }
 
   return (

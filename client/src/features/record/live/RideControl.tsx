@@ -61,7 +61,7 @@ export function RideControl({
       accessibilityActions={[{ name: 'activate', label }]}
       onAccessibilityAction={activateControl}
       {...pressHandlers}
-      className={`min-h-[72px] items-center justify-center overflow-hidden rounded-panel border active:opacity-80 ${
+      className={`items-center justify-center overflow-hidden rounded-panel border active:opacity-80 ${
         isPrimary
           ? 'flex-[2] flex-row gap-2 border-accentBorder bg-accent'
           : 'flex-1 gap-1 border-border bg-page'

@@ -8,8 +8,10 @@ import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsShortScreen } from '../../../components/use-is-short-screen';
 import type { ColorRole } from '../../../theme/colors';
 import { BikePickerSheet } from '../../garage/BikePickerSheet';
 import { useBikeName } from '../../rides/use-bike-name';
@@ -54,11 +56,12 @@ export function SignalPill({ isOnStandby }: { isOnStandby: boolean }) {
   );
 }
 
-export function RideStatePill() {
+export function RideStatePill({ isCompact }: { isCompact: boolean }) {
+  const StatePill = isCompact ? Pill : MapPill;
   const rideState = useRideState();
   return (
     <View role="status" aria-live="polite" className="rounded-full bg-page">
-      {rideState && <MapPill {...RIDE_STATE_LABELS[rideState]} />}
+      {rideState && <StatePill {...RIDE_STATE_LABELS[rideState]} />}
     </View>
   );
 }
@@ -71,6 +74,7 @@ interface BikePillProps {
 export function BikePill({ bikeId, onSelect }: BikePillProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const bikeName = useBikeName(bikeId) ?? 'No bike';
+  const isCompact = useIsShortScreen();
 
   return (
     <>
@@ -83,7 +87,7 @@ export function BikePill({ bikeId, onSelect }: BikePillProps) {
           label={bikeName}
           icon={Motorbike}
           color="accentText"
-          trailing={<Icon icon={ChevronDown} size={16} color="muted" />}
+          trailing={!isCompact && <Icon icon={ChevronDown} size={16} color="muted" />}
         />
       </Touchable>
       <BikePickerSheet

@@ -40,7 +40,7 @@ export function SummaryContent({ ride, draft }: { ride: FinishedRide; draft: Sum
           segments={ride.segments}
           photos={photos}
           onPhotoPress={setGalleryIndex}
-          className="h-64 rounded-card border border-border"
+          className={`rounded-card border border-border ${ride.segments.length > 0 ? 'h-64' : 'h-40'}`}
         />
         <RideStats ride={{ ...ride.stats, elapsedSeconds: ride.elapsedSeconds, bends }} />
         <FormField control={control} name="title" label="Title" characterLimit={LIMITS.rideTitleLength} />

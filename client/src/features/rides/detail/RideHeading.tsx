@@ -2,12 +2,12 @@ import type { RideListItem } from '@bendline/core/schemas/ride';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import { View } from 'react-native';
+import { IconLabel } from '../../../components/IconLabel';
 import { Text } from '../../../components/Text';
 import { formatDateTime } from '../../../format/dates';
 import { SyncDetails } from '../../sync/SyncDetails';
 import { SyncStatusLabel } from '../../sync/SyncStatusLabel';
 import { useSyncStatusLookup } from '../../sync/use-sync-status';
-import { IconLabel } from '../IconLabel';
 import { useBikeName } from '../use-bike-name';
 
 export function RideHeading({ ride }: { ride: RideListItem }) {

@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { Card } from '../../../components/Card';
+import { IconLabel } from '../../../components/IconLabel';
 import { Text } from '../../../components/Text';
-import { IconLabel } from '../IconLabel';
 
 export function RideNote({ note }: { note: string | null }) {
   if (note === null) return null;

@@ -3,6 +3,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { getErrorMessage } from '../../../api/api-error';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
+import { ContourBackground } from '../../../components/route/ContourBackground';
 import { RouteThumbnail } from '../../../components/route/RouteThumbnail';
 import { ScreenScrollView } from '../../../components/Screen';
 import { RideStats } from '../RideStats';
@@ -27,7 +28,8 @@ export function RideWithoutTrack({ ride, error, onRetry }: RideWithoutTrackProps
         action={{ label: 'Try again', onPress: onRetry }}
       />
       <Card>
-        <RouteThumbnail route={ride.thumbnailRoute} strokeWidth={3} className="h-56 p-4" />
+        <ContourBackground seed={ride.distanceM} />
+        <RouteThumbnail route={ride.thumbnailRoute} strokeWidth={2.25} className="h-56 p-4" />
       </Card>
       <RideStats ride={ride} />
       <RideNote note={ride.note} />

@@ -81,11 +81,13 @@ export function SpeedChart({ speedView: { samples, scale }, selectedIndex, onSel
         <Text
           variant={selectedSample ? 'smallStrong' : 'small'}
           color={selectedSample ? 'text' : 'muted'}
-          className="shrink"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="flex-1"
         >
           {caption}
         </Text>
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
           {joinMeasurement(formatDistance(totalDistanceM, units))}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { RouteThumbnail } from '../../../components/route/RouteThumbnail';
+import { IconLabel } from '../../../components/IconLabel';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatDateTime } from '../../../format/dates';
@@ -12,7 +13,6 @@ import { useUnits } from '../../settings/settings-store';
 import { SyncDetails } from '../../sync/SyncDetails';
 import { SyncStatusLabel } from '../../sync/SyncStatusLabel';
 import { useSyncStatusLookup } from '../../sync/use-sync-status';
-import { IconLabel } from '../IconLabel';
 
 function InlineMeasurement({ value, unit }: Measurement) {
   return (

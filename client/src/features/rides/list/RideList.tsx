@@ -2,14 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Route from 'lucide-react-native/icons/route';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
-import { ActivityIndicator, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionError } from '../../../api/api-error';
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
-import { useTheme } from '../../../theme/theme-context';
+import { NextPageSpinner } from '../../../components/NextPageSpinner';
+import { useRefreshControl } from '../../../components/use-refresh-control';
 import { MonthHeader } from './MonthHeader';
 import type { RideListRow } from './ride-months';
 import { RideCard } from './RideCard';
@@ -24,15 +23,9 @@ const renderRow = ({ item: row }: { item: RideListRow }) =>
 /** `bikeId` is read once: give the list a new `key` to change it. */
 export function RideList({ bikeId }: { bikeId: string | undefined }) {
   const { rows, isLoading, error, refreshRides, prefetchRides } = useRideList(bikeId);
-  const { accentText, card } = useTheme().colors;
   const insets = useSafeAreaInsets();
-  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(refreshRides);
   const retryRefresh = () => void refreshRides();
-
-  function handlePullRefresh() {
-    setIsPullRefreshing(true);
-    void refreshRides().finally(() => setIsPullRefreshing(false));
-  }
 
   if (rows.length === 0) {
     if (error) return <ErrorState error={error} onRetry={retryRefresh} />;
@@ -68,20 +61,8 @@ export function RideList({ bikeId }: { bikeId: string | undefined }) {
         maintainVisibleContentPosition={{ disabled: true }}
         onViewableItemsChanged={({ viewableItems }) => prefetchRides(viewableItems.at(-1)?.index ?? 0)}
         contentContainerStyle={{ paddingBottom: insets.bottom + 4 }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPullRefreshing}
-            onRefresh={handlePullRefresh}
-            tintColor={accentText}
-            colors={[accentText]}
-            progressBackgroundColor={card}
-          />
-        }
-        ListFooterComponent={
-          isLoading ? (
-            <ActivityIndicator aria-label="Loading more" color={accentText} className="py-6" />
-          ) : null
-        }
+        refreshControl={refreshControl}
+        ListFooterComponent={isLoading ? <NextPageSpinner /> : null}
       />
     </>
   );
