@@ -4,8 +4,9 @@ import mixPlugin from 'colord/plugins/mix';
 
 extend([a11yPlugin, mixPlugin]);
 
+// WCAG asks for 4.5 and 3; the margin covers the rounding to hex.
 const MIN_TEXT_CONTRAST = 4.6;
-const MIN_GRAPHIC_CONTRAST = 3;
+const MIN_GRAPHIC_CONTRAST = 3.1;
 const MIN_FILL_CONTRAST = 1.6;
 const LIGHTNESS_STEP = 0.02;
 const HUE_STEP_DEG = 2.5;
