@@ -8,6 +8,7 @@ import {
   scrollFeedToPost,
   selectFeed,
 } from '../support/feed-page';
+import { suspendRequests } from '../support/request-faults';
 import { createPost, followRider } from '../support/test-posts';
 import { createRider } from '../support/test-rider';
 import { createRide } from '../support/test-rides';
@@ -90,6 +91,37 @@ test('a tap on the active tab returns to the top and requests one page', async (
 
   await expect(getPostCard(page, 'Just posted')).toBeInViewport({ ratio: 1 });
   expect(requestUrls.filter((url) => FEED_REQUEST_PATTERN.test(url))).toHaveLength(1);
+});
+
+test('reaching the end during a refetch loads the next page afterwards', async ({ page, phone, backend }) => {
+  const rider = await createRider(backend);
+  await createNumberedPosts(backend, rider, 30);
+  await phone.openAs(rider);
+  await getPostCard(page, 'Ride 1.').waitFor();
+  const resumeRequests = await suspendRequests(page, FEED_REQUEST_PATTERN);
+  await phone.setState({ isOffline: true });
+  await Promise.all([page.waitForRequest(/scope=community/), phone.setState({ isOffline: false })]);
+  await scrollFeedToPost(page, 'Ride 20.');
+
+  resumeRequests();
+  await expect(getPostCard(page, 'Ride 21.')).toBeAttached();
+});
+
+test('a post that is in the feed is not also shown as unpublished', async ({ page, phone, backend }) => {
+  const rider = await createRider(backend);
+  await phone.openAs(rider, `/compose?rideId=${(await createRide(rider)).id}`);
+  // The server publishes the post, but its response never arrives.
+  const publication = new Promise((resolve) => {
+    void page.route('**/api/posts', (route) => route.fetch().then(resolve));
+  });
+  await page.getByLabel('Caption').fill('Only once');
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await publication;
+  await page.getByText('Posting…').waitFor();
+
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await getPostCard(page, 'Only once').waitFor();
+  await expect(page.getByRole('group', { name: 'Unpublished post' })).toBeHidden();
 });
 
 test('scrolling 500 cards keeps the mounted cards and the persisted cache bounded', async ({

@@ -17,7 +17,13 @@ export function Pill({ label, icon, color = 'text', className = '' }: PillProps)
       className={`shrink flex-row items-center gap-1.5 rounded-full border border-border bg-translucent px-2.5 py-1 ${className}`}
     >
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="captionStrong" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

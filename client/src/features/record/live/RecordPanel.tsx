@@ -38,7 +38,7 @@ export function RecordPanel({ bikeId }: { bikeId: string | null }) {
       className={`rounded-t-card border border-b-0 border-border bg-card px-4 ${isCompact ? 'gap-2 pb-3 pt-3' : 'gap-4 pb-4 pt-6'}`}
     >
       <View
-        className={`pointer-events-none absolute inset-x-0 items-center ${isCompact ? '-top-4' : '-top-6'}`}
+        className={`pointer-events-none absolute inset-x-0 items-center ${isCompact ? '-top-[18px]' : '-top-6'}`}
       >
         <RideStatePill isCompact={isCompact} />
       </View>
