@@ -102,6 +102,18 @@ it('keeps its progress when a detour crosses a later part of the route', () => {
   expect([progress.status, progress.completedM < 550]).toEqual(['offRoute', true]);
 });
 
+it('rejoins after an approach from far away', () => {
+  const approach = buildRoad(
+    [createStraight(8000), createArc(10, 90), createStraight(100)],
+    computeDestination(straight[1000], 90, 8010),
+    270,
+  );
+  expect(rideRoad(createTracker(straight), approach)).toMatchObject({
+    status: 'onRoute',
+    completedM: expect.closeTo(1110, -2),
+  });
+});
+
 it('reports riding against the route', () => {
   expect(rideRoad(createTracker(straight), straight.slice(1000, 1400).toReversed()).status).toBe('wrongWay');
 });

@@ -34,15 +34,13 @@ export interface ProgressTracker {
   updatePosition(position: Coordinate): RouteProgress;
 }
 
-/** Queries the index only after the position has moved EDGE_CACHE_RADIUS_M. */
+/** Reuses the index's answer while the position stays near the query, and for longer when far from the route. */
 function createCachedMatcher(index: RouteIndex) {
-  let cache: { center: Coordinate; edges: RouteEdge[] } | undefined;
-  return function matchPosition(position: Coordinate): RouteMatch[] {
-    if (!cache || computeDistanceM(cache.center, position) > EDGE_CACHE_RADIUS_M) {
-      cache = {
-        center: position,
-        edges: index.findNearbyEdges(position, EDGE_CACHE_RADIUS_M + MAX_OFFSET_M),
-      };
+  let cache: { center: Coordinate; radiusM: number; edges: RouteEdge[] } | undefined;
+  return function matchPosition(position: Coordinate, minOffsetM: number): RouteMatch[] {
+    if (!cache || computeDistanceM(cache.center, position) > cache.radiusM) {
+      const radiusM = Math.max(EDGE_CACHE_RADIUS_M, minOffsetM / 4);
+      cache = { center: position, radiusM, edges: index.findNearbyEdges(position, radiusM + MAX_OFFSET_M) };
     }
     return matchEdges(cache.edges, position);
   };
@@ -97,7 +95,7 @@ export function createProgressTracker(
   }
 
   function computeProgress(position: Coordinate, movement: Movement): RouteProgress {
-    const matches = matchPosition(position);
+    const matches = matchPosition(position, (progress.rejoin?.distanceM ?? 0) - movement.distanceM);
     const passes = findPasses(matches, MAX_OFFSET_M);
     const ranked = rankPasses(
       hypotheses,

@@ -68,15 +68,13 @@ export function createRouteIndex(segments: Segments<RouteVertex>) {
     start,
     end,
     lengthM: end.alongM,
-    /** In route order: all edges within `radiusM` of `position`, and the nearest few beyond it. */
+    /** In route order: all edges within `radiusM` of `position`, or else the nearest few. */
     findNearbyEdges(position: Coordinate, radiusM: number): RouteEdge[] {
       const { x, y } = projectCoordinate(position, start.lng);
       const radius = radiusM / (360 * METERS_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE));
-      const indexes = new Set([
-        ...tree.search(x - radius, y - radius, x + radius, y + radius),
-        ...tree.neighbors(x, y, DISTANT_EDGE_COUNT),
-      ]);
-      return [...indexes].sort((a, b) => a - b).flatMap((index) => edges[index] ?? []);
+      const nearbyIndexes = tree.search(x - radius, y - radius, x + radius, y + radius);
+      const indexes = nearbyIndexes.length > 0 ? nearbyIndexes : tree.neighbors(x, y, DISTANT_EDGE_COUNT);
+      return indexes.sort((a, b) => a - b).flatMap((index) => edges[index] ?? []);
     },
   };
 }
