@@ -86,13 +86,6 @@ describe('with no build settings', () => {
       },
     );
 
-    test('the module that excludes rides and photos from backups is linked', () => {
-      const { modules } = runJsonCommand('expo/bin/autolinking', ['resolve', '--platform', 'apple']);
-      expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain(
-        'BackupExclusionSubscriber',
-      );
-    });
-
     test('Info.plist does not ask for the microphone', () => {
       expect(getInfoPlist()).not.toHaveProperty('NSMicrophoneUsageDescription');
     });

@@ -56,7 +56,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
-    // Its Android backup rules include only shared preferences. modules/backup-exclusion covers iOS.
+    // Its Android backup rules include only shared preferences.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
