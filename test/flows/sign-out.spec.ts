@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { clickDialogButton, getButton, openSettings } from '../support/page-actions';
 import { test } from '../support/record-page';
+import { createRider } from '../support/test-rider';
 
 async function openSignOutDialog(page) {
   await openSettings(page);
@@ -26,6 +27,7 @@ test('signing out offline warns of an unsent ride, which uploads at the next sig
   phone,
   record,
   rider,
+  backend,
 }) => {
   await phone.setState({ isOffline: true });
   await record.recordRide();
@@ -38,8 +40,9 @@ test('signing out offline warns of an unsent ride, which uploads at the next sig
   await confirmSignOut(page);
 
   await phone.setState({ isOffline: false });
-  await phone.openAs(rider);
-  await expect.poll(async () => (await rider.api.getAccount()).rideCount).toBe(1);
+  const newSession = await createRider(backend, { handle: rider.handle });
+  await phone.openAs(newSession);
+  await expect.poll(async () => (await newSession.api.getAccount()).rideCount).toBe(1);
 });
 
 test('signing out warns of a ride in progress and stops its tracking', async ({ page, phone, record }) => {
