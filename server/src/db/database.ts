@@ -57,6 +57,8 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
     // Also bounds the wait for a free connection during a burst.
     connectionTimeoutMillis: 10_000,
     query_timeout: 30_000,
+    // A new connection must prepare each statement again, so idle ones stay open.
+    idleTimeoutMillis: 0,
     // Releases the row locks of a server that lost its network in the middle of a transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
