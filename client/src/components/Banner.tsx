@@ -52,7 +52,10 @@ export function Banner({
         </Text>
       </View>
       {action && (
-        <Touchable onPress={() => action.onPress()} className="min-h-11 min-w-11 items-center justify-center">
+        <Touchable
+          onPress={() => action.onPress()}
+          className="-mx-3 min-h-11 min-w-16 items-center justify-center self-stretch px-3"
+        >
           <Text variant="smallStrong" color="accentText" maxFontSizeMultiplier={maxFontSizeMultiplier}>
             {action.label}
           </Text>

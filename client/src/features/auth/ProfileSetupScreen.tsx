@@ -6,7 +6,6 @@ import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast';
 import { ProfileFormLayout } from '../riders/ProfileFormLayout';
 import { useProfileForm } from '../riders/use-profile-form';
-import { endSession } from './end-session';
 
 function confirmCancellation(): Promise<boolean> {
   return requestConfirmation({
@@ -19,7 +18,7 @@ function confirmCancellation(): Promise<boolean> {
 }
 
 export function ProfileSetupScreen() {
-  const { api, sessionStore } = useRuntime();
+  const { sessionStore } = useRuntime();
   const profileForm = useProfileForm();
 
   async function completeSetup() {
@@ -28,7 +27,7 @@ export function ProfileSetupScreen() {
   }
 
   async function cancelSetup() {
-    if (!profileForm.hasChanges || (await confirmCancellation())) await endSession(api, sessionStore);
+    if (!profileForm.hasChanges || (await confirmCancellation())) await sessionStore.signOut();
   }
 
   return (

@@ -73,7 +73,7 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps) {
           <Text variant="smallStrong" numberOfLines={1} className="shrink">
             {author.displayName}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="shrink-0">
             {relativeTime}
           </Text>
         </View>

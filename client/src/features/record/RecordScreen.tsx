@@ -25,7 +25,7 @@ function LocationProblemScreen({ problem }: { problem: LocationProblem }) {
         <EmptyState
           icon={MapPinOff}
           {...problem}
-          action={{ label: 'Open settings', onPress: () => void system.openSettings() }}
+          action={{ label: 'Open settings', onPress: () => void system.openSettings(problem.settingsPage) }}
         />
       </ScreenScrollView>
     </Screen>

@@ -3,14 +3,13 @@ import { useRuntime } from '../../app-shell/runtime-context';
 import { requestConfirmation } from '../../components/confirmation';
 import { ListRow } from '../../components/ListRow';
 import { showErrorToast } from '../../components/toast';
-import { endSession } from '../auth/end-session';
 import { useViewerId } from '../auth/session-context';
 import { useAccount } from '../auth/use-account';
 import { useRecorder } from '../record/recorder-context';
 import { createSignOutMessage } from './sign-out-message';
 
 export function SignOutRow() {
-  const { api, sessionStore, rideStore } = useRuntime();
+  const { sessionStore, rideStore } = useRuntime();
   const recorder = useRecorder();
   const viewerId = useViewerId();
   const email = useAccount().data?.email;
@@ -25,7 +24,7 @@ export function SignOutRow() {
     });
     if (!isConfirmed) return;
     await recorder.pauseRide();
-    await endSession(api, sessionStore);
+    await sessionStore.signOut();
   }
 
   return (

@@ -18,7 +18,10 @@ function useWarning(locationProblem: LocationProblem | null): BannerProps | null
   const isCompact = useIsShortScreen();
   const hasWriteFailure = useRecorderState((state) => state.hasWriteFailure);
   const isForegroundOnly = useRecorderState((state) => state.isForegroundOnly);
-  const action = { label: 'Settings', onPress: () => void system.openSettings() };
+  const action = {
+    label: 'Settings',
+    onPress: () => void system.openSettings(locationProblem?.settingsPage),
+  };
 
   if (hasWriteFailure)
     return { tone: 'danger', icon: HardDrive, ...(isCompact ? SHORT_STORAGE_WARNING : STORAGE_WARNING) };
@@ -32,5 +35,5 @@ function useWarning(locationProblem: LocationProblem | null): BannerProps | null
 /** The most urgent problem of the active ride. Only one shows, so that the map stays visible. */
 export function RecordWarning({ locationProblem }: { locationProblem: LocationProblem | null }) {
   const warning = useWarning(locationProblem);
-  return warning && <Banner {...warning} maxFontSizeMultiplier={1.2} />;
+  return warning && <Banner {...warning} maxFontSizeMultiplier={1.2} className="min-h-[66px]" />;
 }
