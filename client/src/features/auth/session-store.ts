@@ -9,8 +9,6 @@ export const INSTALL_MARKER_KEY = 'bendline.installed';
 
 export type Session = SignInResult;
 
-export type SessionStore = ReturnType<typeof createSessionStore>;
-
 interface SessionHooks {
   /** Runs before subscribers see a different user, so they never see the previous one's data. */
   switchAccount: (userId: string | null) => Promise<void>;
