@@ -3,8 +3,12 @@ import { startPreviewServer } from './preview-server';
 import { startTestBackend, type TestBackend } from './test-backend';
 import { TestPhone } from './test-phone';
 
-// Chromium logs every failed request, including those that a test causes on purpose.
-const IGNORED_MESSAGES = [/^Failed to load resource/];
+const IGNORED_MESSAGES = [
+  // Chromium logs every failed request, including those that a test causes on purpose.
+  /^Failed to load resource/,
+  // expo-sqlite's browser storage logs this if a reload interrupts the creation of its empty files.
+  /^Disassociating file with bad digest/,
+];
 
 interface Fixtures {
   backend: TestBackend;
