@@ -46,7 +46,8 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
       const result = await client
         .query<Row>({ name: getStatementName(text), text, values })
         .catch(throwClassifiedError);
-      return result.rows;
+      // V8 allocates pg's array in the old generation, where it would retain the rows until a full collection.
+      return result.rows.splice(0);
     },
   };
 }

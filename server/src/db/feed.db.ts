@@ -84,7 +84,9 @@ const PAGE_SQL = buildObjectTextSql({
 
 /** `postsSql` selects up to PAGE_ROW_LIMIT posts, newest first. */
 function buildFeedSql(postsSql: string): string {
-  return `SELECT (SELECT ${PAGE_SQL} FROM (${postsSql}) AS post) AS "pageJson" FROM find_session($1) AS session`;
+  // As bytes, the page passes through Node without being decoded from UTF-8 and encoded again.
+  return `SELECT (SELECT convert_to(${PAGE_SQL}, 'UTF8') FROM (${postsSql}) AS post) AS "pageJson"
+    FROM find_session($1) AS session`;
 }
 
 const FEED_SQL: Record<FeedScope, string> = {
@@ -92,9 +94,9 @@ const FEED_SQL: Record<FeedScope, string> = {
   friends: buildFeedSql(FRIENDS_POSTS_SQL),
 };
 
-/** A `Page<PostCard>` as JSON text, or undefined if `tokenHash` matches no session. */
+/** A `Page<PostCard>` as UTF-8 JSON, or undefined if `tokenHash` matches no session. */
 export async function findFeedPageJson(db: Queryable, tokenHash: Buffer, scope: FeedScope, cursor?: string) {
-  const [row] = await db.query<{ pageJson: string }>(FEED_SQL[scope], [
+  const [row] = await db.query<{ pageJson: Buffer }>(FEED_SQL[scope], [
     tokenHash,
     ...parseTimeCursor(cursor),
   ]);

@@ -73,11 +73,11 @@ export function defineProfileRoute<E extends Endpoint>(
 
 /**
  * A read that takes one database round trip. `handler` must authenticate `tokenHash` within its
- * query, and returns the reply as JSON text.
+ * query, and returns the reply as UTF-8 JSON.
  */
 export function defineSingleQueryRoute<E extends Endpoint & { method: 'get' }>(
   endpoint: E,
-  handler: (parts: ServerParts, context: ParsedRequest<E> & { tokenHash: Buffer }) => Promise<string>,
+  handler: (parts: ServerParts, context: ParsedRequest<E> & { tokenHash: Buffer }) => Promise<Buffer>,
 ): Route {
   return {
     endpoint,
