@@ -64,6 +64,7 @@ const ACCESS_TABLE = [
   ['the bytes of a chosen photo', 'getImage', forChosenImage, UNBLOCKED, FOLLOWERS],
   ['the bytes of an unchosen photo', 'getImage', forUnchosenImage, AUTHOR, AUTHOR],
   ['the ride', 'getRide', forRide, AUTHOR, AUTHOR],
+  ["the ride's metadata", 'getRideMetadata', forRide, AUTHOR, AUTHOR],
   ["the ride's preview", 'previewPost', forRide, AUTHOR, AUTHOR],
   ['liking', 'likePost', forPost, UNBLOCKED, FOLLOWERS],
   ['unliking', 'unlikePost', forPost, UNBLOCKED, FOLLOWERS],

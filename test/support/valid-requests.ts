@@ -51,6 +51,7 @@ export async function createValidRequests(ids: RecordIds, newIds: RecordIds, oth
     createRide: { body: createRideInput({ id: newIds.ride, distanceM: 300, hasStreams: true }) },
     listRides: {},
     getRide: ride,
+    getRideMetadata: ride,
     updateRide: { ...ride, body: { title: 'Edited', bikeId: ids.bike } },
     createRidePhoto: {
       ...ride,

@@ -12,6 +12,7 @@ import { normalizeRecords, runSteps } from '../support/sync/run-steps';
 import { SyncPhone } from '../support/sync/sync-phone';
 import { createJpeg } from '../support/test-images';
 import { createRider } from '../support/test-rider';
+import { addRidePhoto } from '../support/test-rides';
 
 const MAX_WAIT_MS = 100;
 
@@ -62,6 +63,45 @@ it.each(fc.sample(runArbitrary, { seed: 3, numRuns: 5 }))(
     expect(normalizeRecords(serverRecords)).toEqual(normalizeRecords(expected));
   },
 );
+
+/** A phone that has uploaded a ride of `pointCount` points along one straight road, and its API replies. */
+async function uploadStraightRide(pointCount) {
+  const rider = await createRider(backend);
+  const proxy = await startFaultProxy(backend.url, []);
+  onTestFinished(() => proxy.stopProxy());
+  const phone = createPhone(proxy.url);
+  phone.setSession({ userId: rider.id, token: rider.token });
+  const ride = createFinishedRide(phone);
+  const points = Array.from({ length: pointCount }, (_, index) => ({
+    ...ride.segments[0][0],
+    lat: 46.5 + (0.2 * index) / pointCount,
+    timeMs: ride.startedAtMs + index * 1000,
+  }));
+  await phone.rideStore.saveRide(rider.id, { ...ride, segments: [points] });
+  await phone.uploadQueue.retryJobs();
+  return { rider, phone, rideId: ride.id, replies: proxy.replies };
+}
+
+it('refreshes a stored ride of 20,000 points with under 1 kB', async () => {
+  const { rider, phone, rideId, replies } = await uploadStraightRide(20_000);
+  replies.length = 0;
+
+  await phone.rideDownloader.downloadRide(rider.id, rideId);
+
+  expect(replies).toHaveLength(1);
+  expect(replies[0].length).toBeLessThan(1000);
+});
+
+it('refreshes a stored ride with the title and photo from another phone', async () => {
+  const { rider, phone, rideId } = await uploadStraightRide(100);
+  await rider.api.updateRide({ params: { id: rideId }, body: { title: 'Edited elsewhere' } });
+  const photo = await addRidePhoto(rider, rideId);
+
+  await phone.rideDownloader.downloadRide(rider.id, rideId);
+
+  expect(await phone.rideStore.findRide(rider.id, rideId)).toMatchObject({ title: 'Edited elsewhere' });
+  expect(await phone.rideStore.listPhotos(rider.id, rideId)).toMatchObject([{ id: photo.id }]);
+});
 
 it("gives a new phone the ride's points, times and speeds", async () => {
   const rider = await createRider(backend);

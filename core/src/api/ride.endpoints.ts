@@ -3,6 +3,7 @@ import {
   rideInputSchema,
   rideListItemSchema,
   rideListQuerySchema,
+  rideMetadataSchema,
   ridePhotoInputSchema,
   ridePhotoSchema,
   rideSchema,
@@ -32,6 +33,13 @@ export const rideEndpoints = {
     summary: 'Get an own ride with its track and photos',
     params: idParamsSchema,
     response: rideSchema,
+  },
+  getRideMetadata: {
+    method: 'get',
+    path: '/rides/:id/metadata',
+    summary: 'Get an own ride with its photos, but without its track',
+    params: idParamsSchema,
+    response: rideMetadataSchema,
   },
   updateRide: {
     method: 'patch',

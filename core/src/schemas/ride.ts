@@ -112,7 +112,10 @@ export const rideListItemSchema = z.object({
 });
 export type RideListItem = z.infer<typeof rideListItemSchema>;
 
-export const rideSchema = rideListItemSchema.extend({
+export const rideMetadataSchema = rideListItemSchema.extend({ photos: z.array(ridePhotoSchema) });
+export type RideMetadata = z.infer<typeof rideMetadataSchema>;
+
+export const rideSchema = rideMetadataSchema.extend({
   polyline: z.string(),
   segmentStarts: z.array(z.int()),
   timeStream: z.string().nullable(),
@@ -121,6 +124,5 @@ export const rideSchema = rideListItemSchema.extend({
     .tuple([z.number(), z.number(), z.number(), z.number()])
     .nullable()
     .describe('West, south, east, north. Null for a ride with no points.'),
-  photos: z.array(ridePhotoSchema),
 });
 export type Ride = z.infer<typeof rideSchema>;

@@ -1,5 +1,5 @@
 import type { Page } from '@bendline/core/schemas/common';
-import type { Ride, RideInput, RideListItem, RideUpdate } from '@bendline/core/schemas/ride';
+import type { Ride, RideInput, RideListItem, RideMetadata, RideUpdate } from '@bendline/core/schemas/ride';
 import type { Queryable } from './database';
 import { buildObjectSql, buildTimestampSql } from './json-sql';
 import { buildTimeCursorSql, createPage, PAGE_ROW_LIMIT, parseTimeCursor, type PageRow } from './keyset';
@@ -55,6 +55,14 @@ export async function findOwnRide(db: Queryable, ownerId: string, rideId: string
     `SELECT ${LIST_ITEM_COLUMNS}, polyline, segment_starts AS "segmentStarts", time_stream AS "timeStream",
        speed_stream AS "speedStream", bbox, ${RIDE_PHOTOS_SQL} AS photos
      FROM rides JOIN ride_tracks ON ride_id = id WHERE owner_id = $1 AND id = $2`,
+    [ownerId, rideId],
+  );
+  return ride;
+}
+
+export async function findOwnRideMetadata(db: Queryable, ownerId: string, rideId: string) {
+  const [ride] = await db.query<RideMetadata>(
+    `SELECT ${LIST_ITEM_COLUMNS}, ${RIDE_PHOTOS_SQL} AS photos FROM rides WHERE owner_id = $1 AND id = $2`,
     [ownerId, rideId],
   );
   return ride;

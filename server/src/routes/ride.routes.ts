@@ -13,6 +13,9 @@ export const rideRoutes = [
   defineRoute(endpoints.getRide, (parts, { viewerId, params }) =>
     rideService.getRide(parts, viewerId, params.id),
   ),
+  defineRoute(endpoints.getRideMetadata, (parts, { viewerId, params }) =>
+    rideService.getRideMetadata(parts, viewerId, params.id),
+  ),
   defineRoute(endpoints.updateRide, (parts, { viewerId, params, body }) =>
     rideService.updateRide(parts, viewerId, params.id, body),
   ),

@@ -36,6 +36,12 @@ export async function getRide({ database }: ServerParts, ownerId: string, rideId
   return ride;
 }
 
+export async function getRideMetadata({ database }: ServerParts, ownerId: string, rideId: string) {
+  const ride = await rideDb.findOwnRideMetadata(database, ownerId, rideId);
+  if (!ride) throw createNotFoundError('ride');
+  return ride;
+}
+
 export function listRides(
   { database }: ServerParts,
   ownerId: string,

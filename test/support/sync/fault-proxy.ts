@@ -6,6 +6,7 @@ import { Mutex } from 'async-mutex';
 /** Forwards one request at a time to `apiUrl`. Each consumes the next entry of `faults`, as in the model network. */
 export async function startFaultProxy(apiUrl, faults) {
   const mutex = new Mutex();
+  const replies = [];
 
   async function handleRequest(request, response) {
     const body = await buffer(request);
@@ -22,6 +23,7 @@ export async function startFaultProxy(apiUrl, faults) {
       body: body.length > 0 ? body : undefined,
     });
     const replyText = await reply.text();
+    replies.push(replyText);
     if (fault === 'lostReply' || fault === 'timeout') return response.destroy();
     return response.writeHead(reply.status).end(replyText);
   }
@@ -32,6 +34,7 @@ export async function startFaultProxy(apiUrl, faults) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,
+    replies,
     async stopProxy() {
       await mutex.waitForUnlock();
       server.close().closeAllConnections();

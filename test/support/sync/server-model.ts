@@ -1,5 +1,10 @@
 import { PAGE_SIZE } from '@bendline/core/limits';
-import { rideInputSchema, rideListItemSchema, ridePhotoInputSchema } from '@bendline/core/schemas/ride';
+import {
+  rideInputSchema,
+  rideListItemSchema,
+  rideMetadataSchema,
+  ridePhotoInputSchema,
+} from '@bendline/core/schemas/ride';
 import { ApiError } from '../../../client/src/api/api-error';
 
 const DERIVED_FIELDS = {
@@ -57,6 +62,7 @@ export function createServerModel() {
       return getRide(ownerId, body.id);
     },
     getRide: (ownerId, { params }) => getRide(ownerId, params.id),
+    getRideMetadata: (ownerId, { params }) => rideMetadataSchema.parse(getRide(ownerId, params.id)),
     listRides(ownerId, { query: { cursor, bikeId } }) {
       const getSortKey = (ride) => ride.startedAt + ride.id;
       const matches = [...rides.values()]

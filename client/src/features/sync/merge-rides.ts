@@ -1,4 +1,9 @@
-import { rideListItemSchema, type Ride, type RideListItem } from '@bendline/core/schemas/ride';
+import {
+  rideListItemSchema,
+  type Ride,
+  type RideListItem,
+  type RideMetadata,
+} from '@bendline/core/schemas/ride';
 import type { Queryable } from '../../db/local-database';
 import { deleteSyncedPhotos, upsertServerPhoto } from '../rides/store/ride-photos-db';
 import { evictTracks, insertTrack } from '../rides/store/ride-tracks-db';
@@ -21,7 +26,11 @@ interface RidePage {
 }
 
 /** `ride` is null if the server does not have it. Resolves to the ids of the changed rides. */
-export async function mergeRide(db: Queryable, key: RideKey, ride: Ride | null): Promise<string[]> {
+export async function mergeRide(
+  db: Queryable,
+  key: RideKey,
+  ride: Ride | RideMetadata | null,
+): Promise<string[]> {
   const jobs = await listRideJobs(db, key);
   const isStored = (await findRide(db, key)) !== null;
   const isDeletedLocally = !isStored && jobs.length > 0;
@@ -32,8 +41,10 @@ export async function mergeRide(db: Queryable, key: RideKey, ride: Ride | null):
   }
 
   if (jobs.length === 0) await upsertRide(db, key.accountId, rideListItemSchema.parse(ride));
-  await insertTrack(db, key, ride);
-  await evictTracks(db, key.accountId);
+  if ('polyline' in ride) {
+    await insertTrack(db, key, ride);
+    await evictTracks(db, key.accountId);
+  }
   await deleteSyncedPhotos(db, key);
   for (const photo of ride.photos) {
     if (!jobs.some((job) => job.targetId === photo.id)) await upsertServerPhoto(db, key, photo);

@@ -91,6 +91,26 @@ it('downloads a track without overwriting an edit made meanwhile', async () => {
   expect((await fixture.findRide(ride.id)).title).toBe('Edited');
 });
 
+it('deletes a stored ride that the server no longer has', async () => {
+  const fixture = createSyncFixture();
+  const ride = await fixture.saveSyncedRide();
+  fixture.server.rides.clear();
+  await resolveWithTimers(fixture.phone.rideDownloader.downloadRide(fixture.accountId, ride.id));
+  expect(await fixture.findRide(ride.id)).toBeNull();
+});
+
+it('downloads a track that was evicted during a refresh', async () => {
+  const { phone, accountId, saveSyncedRide } = createSyncFixture();
+  const ride = await saveSyncedRide();
+
+  const download = phone.rideDownloader.downloadRide(accountId, ride.id);
+  await advanceUntilHandled();
+  await phone.connection.execAsync('DELETE FROM ride_tracks');
+  await resolveWithTimers(download);
+
+  expect(await phone.rideStore.findTrack(accountId, ride.id)).not.toBeNull();
+});
+
 it('stores nothing from a reply that arrives after sign-out', async () => {
   const fixture = createSyncFixture();
   fixture.addServerRide();

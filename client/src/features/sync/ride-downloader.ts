@@ -41,16 +41,22 @@ export function createRideDownloader(storage: RideStorage, { getSession, createA
     storage.notifyListeners(changedRideIds);
   }
 
-  /** Stores the ride with its track and photos, or deletes the local copy if the server has none. */
+  /**
+   * Stores the ride with its photos, or deletes the local copy if the server has none. A track never
+   * changes, so it is downloaded only if the phone lacks it.
+   */
   async function downloadRide(accountId: string, rideId: string): Promise<void> {
     const key = { accountId, rideId };
     const hasChanged = storage.trackChanges();
     const isAheadOfServer = (await listRideJobs(database, key)).length > 0;
-    if (isAheadOfServer && (await hasTrack(database, key))) return;
+    const needsTrack = !(await hasTrack(database, key));
+    if (isAheadOfServer && !needsTrack) return;
 
-    const ride = await fetchRide(createApi(requireToken(accountId)), rideId);
+    const ride = await fetchRide(createApi(requireToken(accountId)), rideId, { needsTrack });
     await storeReply(accountId, async (db) => (hasChanged(rideId) ? [] : mergeRide(db, key, ride)));
-    if (hasChanged(rideId) && !(await hasTrack(database, key))) await downloadRide(accountId, rideId);
+    // A discarded reply stores no track, and a cached track can be evicted during the request.
+    const mayLackTrack = hasChanged(rideId) || (ride !== null && !needsTrack);
+    if (mayLackTrack && !(await hasTrack(database, key))) await downloadRide(accountId, rideId);
   }
 
   return {

@@ -96,7 +96,10 @@ async function resolveMissingRecord(job: UploadJob, api: SyncApi, error: unknown
   if (isDeleteJob(job)) return { type: 'targetDeleted' };
   const isDeleted = hasStatus(error, 410);
   // Only a 410 may discard a ride that has not been uploaded.
-  const isRideDeleted = job.kind === 'createRide' ? isDeleted : (await fetchRide(api, job.rideId)) === null;
+  const isRideDeleted =
+    job.kind === 'createRide'
+      ? isDeleted
+      : (await fetchRide(api, job.rideId, { needsTrack: false })) === null;
   if (isRideDeleted) return { type: 'rideDeleted' };
   if (isDeleted) return { type: 'targetDeleted' };
   throw error;

@@ -1,4 +1,3 @@
-import type { Ride } from '@bendline/core/schemas/ride';
 import type { ApiClient } from '../../api/api-client';
 import { hasStatus } from '../../api/api-error';
 
@@ -7,6 +6,7 @@ export type SyncApi = Pick<
   | 'createRide'
   | 'listRides'
   | 'getRide'
+  | 'getRideMetadata'
   | 'updateRide'
   | 'deleteRide'
   | 'uploadImage'
@@ -27,9 +27,9 @@ export function isMissingRecordError(error: unknown): boolean {
 }
 
 /** Null if the server does not have the ride. */
-export async function fetchRide(api: SyncApi, rideId: string): Promise<Ride | null> {
+export async function fetchRide(api: SyncApi, rideId: string, { needsTrack }: { needsTrack: boolean }) {
   try {
-    return await api.getRide({ params: { id: rideId } });
+    return await (needsTrack ? api.getRide : api.getRideMetadata)({ params: { id: rideId } });
   } catch (error) {
     if (isMissingRecordError(error)) return null;
     throw error;
