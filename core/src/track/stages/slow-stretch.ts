@@ -1,4 +1,7 @@
+import type { Coordinate } from '../../geo/coordinate';
+import { computeDistanceM } from '../../geo/distance';
 import { getDistanceM, getSpeedMps, isReportedStopped, type Sample } from '../sample';
+import { computeMeanPosition, estimateNoiseM, listReversalsM } from './position-noise';
 
 const MIN_DRIFT_RADIUS_M = 20;
 const DRIFT_RADIUS_PER_ACCURACY = 3;
@@ -13,48 +16,27 @@ const MAX_SAMPLE_COUNT = 60;
 const MIN_NOISY_REVERSAL_SHARE = 0.25;
 /** Noisy positions can stray this many times further than the accuracy suggests. */
 const NOISY_ERROR_FACTOR = 2;
+/** Noise can make this many onward steps in a row at riding speed. */
+const MAX_NOISY_STEP_COUNT = 3;
+/** Noise at its ends makes a shorter step more than a few percent too long. */
+const MIN_STEP_TO_NOISE_RATIO = 10;
+const SMOOTHING_SECONDS_PER_NOISE_M = 2.5;
 
 // In drift radii.
 const MIN_NET_MOVEMENT = 0.6;
 const MIN_DETOUR = 0.25;
 const MAX_DRIFT = 4;
 
-/** The distance between two samples, less what drift could cover in the time between them. */
-function computeNetMovementM(from: Sample, to: Sample): number {
-  return getDistanceM(from, to) - (MAX_DRIFT_SPEED_MPS * (to.timeMs - from.timeMs)) / 1000;
-}
-
-/** Counts the turns of more than 90 degrees, by the law of cosines. */
-function countReversals(samples: readonly Sample[]): number {
-  return samples.filter((middle, index) => {
-    const before = samples[index - 1];
-    const after = samples[index + 1];
-    if (!before || !after) return false;
-    return (
-      getDistanceM(before, after) < Math.hypot(getDistanceM(before, middle), getDistanceM(middle, after))
-    );
-  }).length;
-}
-
-function findHighestScoring(
-  samples: readonly Sample[],
-  getScore: (sample: Sample) => number,
-  minScore: number,
-) {
-  let best: Sample | undefined;
-  let bestScore = minScore;
-  for (const sample of samples) {
-    const score = getScore(sample);
-    if (score <= bestScore) continue;
-    best = sample;
-    bestScore = score;
-  }
-  return best;
+/** How far drift could go in the time between two samples. */
+function computeDriftM(from: Sample, to: Sample): number {
+  return (MAX_DRIFT_SPEED_MPS * (to.timeMs - from.timeMs)) / 1000;
 }
 
 /** The samples since the last kept one, the anchor, while it is unclear whether they are movement or drift. */
 export class SlowStretch {
   private readonly samples: Sample[] = [];
+  /** Unlike `samples`, these outlast a long stop. */
+  private readonly firstSamples: Sample[] = [];
   private newest: Sample;
   private largestJumpM = 0;
   private isConfirmedByDevice = true;
@@ -69,6 +51,7 @@ export class SlowStretch {
     if (seconds <= MAX_JUMP_SECONDS && jumpM > this.largestJumpM) this.largestJumpM = jumpM;
     if (sample.reportedSpeedMps === null || isReportedStopped(sample)) this.isConfirmedByDevice = false;
     if (this.samples.push(sample) > MAX_SAMPLE_COUNT) this.samples.shift();
+    if (this.firstSamples.length < MAX_SAMPLE_COUNT) this.firstSamples.push(sample);
     this.newest = sample;
   }
 
@@ -76,15 +59,25 @@ export class SlowStretch {
   hasLeftAnchor(): boolean {
     const radiusM = this.getDriftRadiusM();
     const distanceM = getDistanceM(this.anchor, this.newest);
-    if (distanceM < radiusM) return false;
+    if (distanceM < radiusM || distanceM < MIN_STEP_TO_NOISE_RATIO * estimateNoiseM(this.samples))
+      return false;
     if (distanceM < NOISY_ERROR_FACTOR * this.getPositionErrorM() && this.isNoisy()) return false;
     if (distanceM >= radiusM * MAX_DRIFT) return true;
-    return computeNetMovementM(this.findDeparture(), this.newest) >= radiusM * MIN_NET_MOVEMENT;
+    const departure = this.findDeparture();
+    const netMovementM = getDistanceM(departure, this.newest) - computeDriftM(departure, this.newest);
+    return netMovementM >= radiusM * MIN_NET_MOVEMENT;
   }
 
   /** The weaker test for the end of a segment, where there is no later sample to wait for. */
   hasWalkingPace(): boolean {
     return getSpeedMps(this.anchor, this.newest) >= MIN_WALKING_SPEED_MPS;
+  }
+
+  /** Where the rider stopped, if that was beyond the anchor. */
+  findArrival(): Sample | undefined {
+    const getMovementM = (position: Coordinate, sample: Sample) =>
+      computeDistanceM(this.anchor, position) - computeDriftM(this.anchor, sample);
+    return this.findHighestScoring(this.firstSamples, getMovementM, this.largestJumpM);
   }
 
   /** Selects the departure, the sharpest corner, each stop and start, and the last `ridingStepCount` steps. */
@@ -93,7 +86,8 @@ export class SlowStretch {
     const departure = this.findDeparture();
     const departureIndex = samples.indexOf(departure);
     // One fast step alone is as likely to be noise.
-    const ridingIndex = samples.length - 1 - (ridingStepCount > 1 ? ridingStepCount : 0);
+    const isRiding = ridingStepCount > (this.isNoisy() ? MAX_NOISY_STEP_COUNT : 1);
+    const ridingIndex = samples.length - 1 - (isRiding ? ridingStepCount : 0);
     const corner = this.findCorner(departure, samples.slice(departureIndex + 1));
     return samples.filter((sample, index) => {
       if (index >= ridingIndex || sample === departure || sample === corner) return true;
@@ -105,7 +99,9 @@ export class SlowStretch {
   }
 
   private isNoisy(): boolean {
-    return countReversals([this.anchor, ...this.samples]) > this.samples.length * MIN_NOISY_REVERSAL_SHARE;
+    return (
+      listReversalsM([this.anchor, ...this.samples]).length > this.samples.length * MIN_NOISY_REVERSAL_SHARE
+    );
   }
 
   /** A jump that the device's speed does not explain shows that the error exceeds the accuracy. */
@@ -124,20 +120,39 @@ export class SlowStretch {
 
   /** A smaller detour is taken for noise. */
   private getMinDetourM(): number {
-    return this.getDriftRadiusM() * MIN_DETOUR + this.largestJumpM;
+    return this.getDriftRadiusM() * MIN_DETOUR + this.largestJumpM / 2;
+  }
+
+  /** Scores smoothed positions, or the noisiest sample would win. */
+  private findHighestScoring(
+    candidates: readonly Sample[],
+    getScore: (position: Coordinate, sample: Sample) => number,
+    minScore: number,
+  ): Sample | undefined {
+    const windowSeconds = estimateNoiseM(candidates) * SMOOTHING_SECONDS_PER_NOISE_M;
+    let best: Sample | undefined;
+    let bestScore = minScore;
+    for (const sample of candidates) {
+      const score = getScore(computeMeanPosition(candidates, sample, windowSeconds), sample);
+      if (score <= bestScore) continue;
+      best = sample;
+      bestScore = score;
+    }
+    return best;
   }
 
   /** Where the rider set off from. The anchor is preferred, or noise would add a detour to each stretch of a walk. */
   private findDeparture(): Sample {
-    const getMovementM = (sample: Sample) => computeNetMovementM(sample, this.newest);
-    const minMovementM = getMovementM(this.anchor) + this.getMinDetourM();
-    return findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
+    const getMovementM = (position: Coordinate, sample: Sample) =>
+      computeDistanceM(position, this.newest) - computeDriftM(sample, this.newest);
+    const minMovementM = getMovementM(this.anchor, this.anchor) + this.getMinDetourM();
+    return this.findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
   }
 
   private findCorner(departure: Sample, candidates: readonly Sample[]): Sample | undefined {
-    const getLengthViaM = (sample: Sample) =>
-      getDistanceM(departure, sample) + getDistanceM(sample, this.newest);
+    const getLengthViaM = (position: Coordinate) =>
+      computeDistanceM(departure, position) + computeDistanceM(position, this.newest);
     const minLengthM = getDistanceM(departure, this.newest) + this.getMinDetourM();
-    return findHighestScoring(candidates, getLengthViaM, minLengthM);
+    return this.findHighestScoring(candidates, getLengthViaM, minLengthM);
   }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   addNoise,
   changeFixes,
@@ -39,12 +39,51 @@ test('a 100 m walk after ten minutes of standing counts', () => {
   expect(getDistanceError(addNoise(fixes), 100)).toBeLessThan(0.1);
 });
 
-test('500 m walks with 6 m of noise are within 12 percent on average', () => {
-  const walk = createFixes([{ seconds: 400, speedMps: 1.25 }], { accuracyM: 10 });
-  let totalError = 0;
+describe.each([
+  ['straight', [{ seconds: 400, speedMps: 1.25 }]],
+  ['slow', [{ seconds: 625, speedMps: 0.8 }]],
+  ['square', Array(4).fill({ seconds: 100, speedMps: 1.25, turnDeg: 90 })],
+  ['out-and-back', Array(2).fill({ seconds: 200, speedMps: 1.25, turnDeg: 180 })],
+])('%s 500 m walks with 6 m of noise', (_shape, legs) => {
+  const walk = createFixes(legs, { accuracyM: 10 });
+  const listErrors = (correlation) =>
+    Array.from({ length: 100 }, (_, seed) =>
+      getDistanceError(addNoise(walk, { sigmaM: 6, correlation, seed }), 500),
+    );
+
+  test.each([0, 0.9])('are within 5 percent on average at correlation %d', (correlation) => {
+    expect(listErrors(correlation).reduce((total, error) => total + error) / 100).toBeLessThan(0.05);
+  });
+
+  test.each([0, 0.9])('are within 10 percent over nine times in ten at correlation %d', (correlation) => {
+    expect(listErrors(correlation).filter((error) => error < 0.1).length).toBeGreaterThan(90);
+  });
+});
+
+test.each([60, 1200])('a stop of %d s before Finish keeps the last metres up to it', (seconds) => {
+  const fixes = createFixes(
+    [
+      { seconds: 68, speedMps: 1.25 },
+      { seconds, speedMps: 0 },
+    ],
+    { accuracyM: 15 },
+  );
+  expect(getStats(addNoise(overrideFixes(fixes, { speedMps: null }), { sigmaM: 0.5 })).distanceM).toBeCloseTo(
+    85,
+    -1,
+  );
+});
+
+test('20 minutes of drift after a ride add under 40 m', () => {
+  const fixes = createFixes(
+    [
+      { seconds: 40, speedMps: 20, endSpeedMps: 0 },
+      { seconds: 1200, speedMps: 0 },
+    ],
+    { accuracyM: 10 },
+  );
   for (let seed = 1; seed <= 20; seed += 1)
-    totalError += getDistanceError(addNoise(walk, { sigmaM: 6, seed }), 500);
-  expect(totalError / 20).toBeLessThan(0.12);
+    expect(getStats(addNoise(fixes, { sigmaM: 6, correlation: 0.97, seed })).distanceM).toBeLessThan(440);
 });
 
 test.each([6, 40])('a parked position that flips by %d m adds nothing', (distanceM) => {

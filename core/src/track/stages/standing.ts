@@ -11,8 +11,10 @@ export function createStandingStage(next: TrackStage): TrackStage {
   let stretch: SlowStretch | undefined;
   let countRidingSteps = createRidingStepCounter();
   let ridingStepCount = 0;
+  let hasMoved = false;
 
   function acceptSample(sample: Sample) {
+    hasMoved = anchor !== undefined;
     anchor = sample;
     next.addSample(sample);
   }
@@ -20,6 +22,13 @@ export function createStandingStage(next: TrackStage): TrackStage {
   function acceptStretch() {
     stretch?.selectKeptSamples(ridingStepCount).forEach(acceptSample);
     stretch = undefined;
+  }
+
+  /** Without the arrival, a stop before Pause or Finish would lose the last metres up to it. */
+  function acceptFinalStretch() {
+    if (stretch?.hasWalkingPace()) return acceptStretch();
+    const arrival = stretch?.findArrival();
+    if (arrival && hasMoved) acceptSample(arrival);
   }
 
   return {
@@ -35,7 +44,7 @@ export function createStandingStage(next: TrackStage): TrackStage {
     },
 
     endSegment() {
-      if (stretch?.hasWalkingPace()) acceptStretch();
+      acceptFinalStretch();
       anchor = stretch = undefined;
       countRidingSteps = createRidingStepCounter();
       next.endSegment();
