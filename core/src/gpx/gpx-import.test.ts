@@ -65,6 +65,20 @@ it('keeps the length of a track with one point a minute', async () => {
   expect(ride.stats.distanceM / computeLengthM([sparsePoints])).toBeCloseTo(1, 3);
 });
 
+it('counts a final stop as elapsed time', async () => {
+  const drift = sampleRoad(Array(120).fill(points.at(-1)), 1, 1);
+  const { ride } = await importGpx(wrapInGpx(createTrackXml([...points, ...drift], 1)));
+  expect(ride).toMatchObject({ elapsedSeconds: 170, endedAtMs: GPX_START_MS + 170_000 });
+});
+
+it('adds no elapsed time for a last point with a wrong date', async () => {
+  const fileText = timedFile.replace(
+    new Date(GPX_START_MS + 50_000).toISOString(),
+    new Date(GPX_START_MS + 86_400_000).toISOString(),
+  );
+  expect((await importGpx(fileText)).ride.elapsedSeconds).toBe(49);
+});
+
 it('orders tracks by time', async () => {
   const laterTrack = createTrackXml(points, 1, { startMs: GPX_START_MS + 3_600_000 });
   const { ride } = await importGpx(wrapInGpx(laterTrack + createTrackXml(points, 1)));

@@ -3,6 +3,7 @@ import { computeDistanceM, computeLengthM } from '../geo/distance';
 import { countPoints } from '../geo/simplify';
 import { LIMITS } from '../limits';
 import { buildTrack, type Track } from '../track/build-track';
+import { computeLoggedSeconds } from '../track/logged-time';
 import { createIntake } from '../track/stages/intake';
 import { createMeasurementStage } from '../track/stages/measurement';
 import type { Fix } from '../track/types';
@@ -89,14 +90,18 @@ function buildImportedRide(
   const plausibleStepCount = fixSegments.reduce((count, fixes) => count + countPlausibleSteps(fixes), 0);
   const isFiltered = isOwnExport && plausibleStepCount === stepCount;
   const track = isFiltered ? measureFilteredTrack(fixSegments) : buildTrack(fixSegments);
-  const { startMs, endMs, seconds } = getTimeSpan(track.segments.flat());
+  const { startMs, endMs } = getTimeSpan(track.segments.flat());
 
   // Either test alone fails a good log: drift can be most of its length, and a 10 Hz log repeats its times.
   const hasUsableTimes = track.stats.distanceM > lengthM / 2 || plausibleStepCount > stepCount / 2;
-  if (!hasUsableTimes || seconds > LIMITS.rideSeconds) return null;
+  if (!hasUsableTimes) return null;
 
-  const elapsedSeconds = track.segments.reduce((total, segment) => total + getTimeSpan(segment).seconds, 0);
-  return { ...track, startedAtMs: startMs, endedAtMs: endMs, elapsedSeconds };
+  // The kept points leave out a final stop, and the logged time a long stop in a filtered track.
+  const keptSeconds = track.segments.reduce((total, segment) => total + getTimeSpan(segment).seconds, 0);
+  const elapsedSeconds = Math.max(keptSeconds, computeLoggedSeconds(fixSegments));
+  const endedAtMs = Math.max(endMs, startMs + Math.round(elapsedSeconds * 1000));
+  if (endedAtMs - startMs > LIMITS.rideSeconds * 1000) return null;
+  return { ...track, startedAtMs: startMs, endedAtMs, elapsedSeconds };
 }
 
 /** Rejects with GpxError. */
