@@ -59,6 +59,8 @@ export const browserServices: Services = {
   },
   system: {
     getCurrentTimeMs: getDeviceTimeMs,
+    // The simulator advances the clock to make time pass, which is not a clock change.
+    getMonotonicTimeMs: getDeviceTimeMs,
     isInForeground: () => !useDeviceState.getState().isScreenLocked,
     watchForeground: (listener) => watchDeviceFlag('isScreenLocked', (isLocked) => listener(!isLocked)),
     // Stands for a rider who allows everything in the system settings.

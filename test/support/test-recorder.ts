@@ -34,6 +34,7 @@ export class RecorderDevice {
   readonly reportedOperations: string[] = [];
   private appProcess = createAppProcess(null, true);
   private idCount = 0;
+  private monotonicOriginMs = START_TIME_MS;
 
   readonly database = createLocalDatabase(async () => this.openConnection(), MIGRATIONS);
 
@@ -89,6 +90,7 @@ export class RecorderDevice {
       crashReporter,
       system: {
         getCurrentTimeMs: () => this.nowMs,
+        getMonotonicTimeMs: () => this.nowMs - this.monotonicOriginMs,
         isInForeground: foregroundState.getState,
         watchForeground: foregroundState.subscribe,
         openSettings: async () => {},
@@ -102,6 +104,12 @@ export class RecorderDevice {
 
   setForeground(isInForeground: boolean) {
     this.appProcess.foregroundState.setState(isInForeground);
+  }
+
+  /** Moves the clock without the monotonic clock, as setting it does, and as sleep does. */
+  shiftClock(seconds: number) {
+    this.nowMs += seconds * 1000;
+    this.monotonicOriginMs += seconds * 1000;
   }
 
   /** Sets the clock to the last fix's time, and delivers the batch to whatever is listening. */

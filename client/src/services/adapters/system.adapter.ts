@@ -3,6 +3,7 @@ import type { SystemService } from '../system';
 
 export const nativeSystemService: SystemService = {
   getCurrentTimeMs: () => Date.now(),
+  getMonotonicTimeMs: () => performance.now(),
   isInForeground: () => AppState.currentState === 'active',
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

@@ -3,6 +3,7 @@ import { sortBatch } from '@bendline/core/track/sort-batch';
 import type { Fix } from '@bendline/core/track/types';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { createClockMonitor } from './clock-monitor';
 import { createGpsMonitor } from './gps-monitor';
 import { createLocationSource, type LocationMode } from './location-source';
 import type { RecorderDependencies, RecorderState } from './recorder-types';
@@ -24,6 +25,7 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
   const mutex = new Mutex();
   const repository = createRecordingRepository(dependencies);
   const gpsMonitor = createGpsMonitor();
+  const clockMonitor = createClockMonitor(system);
   const fixListeners = new Set<(fix: Fix) => void>();
   const previewRequests = new Set<symbol>();
   /** Batches wait here until the stored recordings have been read. */
@@ -45,7 +47,10 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
       return runReportedUpdate(() => pendingBatches.splice(0).forEach(addFixes));
     },
     onForegroundOnlyChange: (isForegroundOnly) => store.setState({ isForegroundOnly }),
-    onTick: () => store.setState(gpsMonitor.getState(system.getCurrentTimeMs())),
+    onTick() {
+      store.setState(gpsMonitor.getState(system.getCurrentTimeMs()));
+      if (clockMonitor.hasChange()) void runReportedUpdate();
+    },
   });
 
   function getAccountId(): string | undefined {
@@ -94,6 +99,8 @@ export function createRecorderRuntime(dependencies: RecorderDependencies) {
     const result = await mutex.runExclusive(async () => {
       try {
         await repository.loadRecordings();
+        const clockChangeMs = clockMonitor.takeChangeMs();
+        if (clockChangeMs !== 0) repository.findTracked()?.shiftClock(clockChangeMs);
         return await update();
       } finally {
         await writeChanges();

@@ -13,6 +13,8 @@ export interface RecordingDetails {
   ride: ActiveRide;
   /** The time of Start and of each Resume. */
   segmentStartsMs: number[];
+  /** Journal entries before this one were received before the clock was last set. */
+  clockChangeSeq?: number;
   /** Set while the camera is open. */
   pendingPhotoTag: PhotoTag | null;
 }

@@ -92,6 +92,13 @@ export class Recording {
     this.updateRide({ needsRecovery: true });
   }
 
+  /** Keeps the elapsed time after the phone's clock was set by `changeMs`. */
+  shiftClock(changeMs: number) {
+    this.excludeClockChange(this.lastActiveAtMs, this.lastActiveAtMs + changeMs);
+    this.lastActiveAtMs += changeMs;
+    this.updateDetails({ clockChangeSeq: this.nextSeq });
+  }
+
   addFix(fix: Fix, receivedAtMs: number) {
     this.markActive(receivedAtMs);
     const entry = {
@@ -162,10 +169,11 @@ export class Recording {
   }
 
   private applyEntry(entry: JournalEntry) {
-    const { segmentStartsMs } = this.details;
+    const { segmentStartsMs, clockChangeSeq = 0 } = this.details;
     if (entry.segmentIndex !== this.openSegmentIndex)
       this.track.startSegment(segmentStartsMs[entry.segmentIndex]);
-    if (entry.segmentIndex === segmentStartsMs.length - 1) this.lastActiveAtMs = entry.receivedAtMs;
+    if (entry.segmentIndex === segmentStartsMs.length - 1 && entry.seq >= clockChangeSeq)
+      this.lastActiveAtMs = entry.receivedAtMs;
     this.openSegmentIndex = entry.segmentIndex;
     this.nextSeq = entry.seq + 1;
     this.track.addFix(entry);
