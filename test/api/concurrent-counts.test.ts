@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { createRandom } from '../support/generated-road';
+import { createRandom } from '../../dev/region/random';
 import { createGridLine } from '../support/local-grid';
 import { startSharedBackend } from '../support/shared-backend';
 import { createRider, createRiders } from '../support/test-rider';
@@ -14,12 +14,11 @@ const RECENT_RECORD_COUNT = 12;
 const TEST_TIMEOUT_MS = 600_000;
 
 const backend = await startSharedBackend({ WRITES_PER_MINUTE: String(OPERATION_COUNT) });
-const random = createRandom(8);
+const { nextInteger, pickItem } = createRandom(8);
 const riders = await createRiders(backend, RIDER_COUNT);
 const records = { rides: [], posts: [], comments: [] };
 const segments = [createGridLine([0, 0], [5000, 0])];
 
-const pickItem = (items) => items[Math.floor(random() * items.length)];
 const pickRecord = (list) =>
   pickItem(list.slice(-RECENT_RECORD_COUNT)) ?? { id: randomUUID(), owner: riders[0] };
 
@@ -65,7 +64,7 @@ function sendComment() {
 
 /** The deleted rider keeps sending and receiving requests until the deletion has finished. */
 async function replaceAccount() {
-  const index = Math.floor(random() * RIDER_COUNT);
+  const index = nextInteger(0, RIDER_COUNT - 1);
   const response = await riders[index].api.sendRequest('deleteAccount');
   riders[index] = await createRider(backend);
   return response;

@@ -1,7 +1,6 @@
 import { computeDestination } from '@bendline/core/geo/bearing';
 import type { Coordinate } from '@bendline/core/geo/coordinate';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { createRandom as createSeededRandom } from '../../dev/region/random';
 
 export interface RoadPiece {
   lengthM: number;
@@ -12,8 +11,7 @@ export const ROAD_ORIGIN: Coordinate = { lat: 46.5, lng: 11.8 };
 
 /** Returns a seeded generator of numbers in [0, 1). */
 export function createRandom(seed: number): () => number {
-  const generator = mersenne(seed);
-  return () => uniformFloat64(generator);
+  return createSeededRandom(seed).nextFloat;
 }
 
 export const createStraight = (lengthM: number): RoadPiece => ({ lengthM, turnDeg: 0 });

@@ -1,7 +1,8 @@
 import { computeDestination } from '@bendline/core/geo/bearing';
 import type { Coordinate } from '@bendline/core/geo/coordinate';
 import type { Fix } from '@bendline/core/track/types';
-import { createRandom, ROAD_ORIGIN } from './generated-road';
+import { createRandom } from '../../dev/region/random';
+import { ROAD_ORIGIN } from './generated-road';
 
 export const START_TIME_MS = Date.UTC(2026, 4, 17, 9);
 
@@ -70,8 +71,8 @@ export function overrideFixes(fixes: readonly Fix[], overrides: Partial<Fix>): F
 
 /** Standard normal numbers by the Box-Muller transform. */
 function createNormalGenerator(seed: number) {
-  const random = createRandom(seed);
-  return () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+  const { nextFloat } = createRandom(seed);
+  return () => Math.sqrt(-2 * Math.log(1 - nextFloat())) * Math.cos(2 * Math.PI * nextFloat());
 }
 
 /**

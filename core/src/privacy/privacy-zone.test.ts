@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { createRandom } from '../../../test/support/generated-road';
+import { createRandom } from '../../../dev/region/random';
 import { HOME, offsetFromHome } from '../../../test/support/local-grid';
 import { computeDistanceM } from '../geo/distance';
 import { createMissingZones, getRideEnds } from './privacy-zone';
 
-const random = createRandom(1);
+const random = createRandom(1).nextFloat;
 const homeZones = createMissingZones([HOME], [], random);
 const centers = Array.from({ length: 4000 }, () => createMissingZones([HOME], [], random)[0].center);
 
