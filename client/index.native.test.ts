@@ -64,7 +64,7 @@ test('acceptance check 3: the entry stores two minutes of background batches wit
 });
 
 test('a headless start keeps the progress along a followed route', async () => {
-  const session = { token: 'token', userId: randomUUID(), isNew: false };
+  const session = { token: 'token', statusToken: 'status', userId: randomUUID(), isNew: false };
   await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
   await setItemAsync(SESSION_SECRET_KEY, JSON.stringify(session));
   setAppState('active');

@@ -81,3 +81,38 @@ test('signing out offline revokes the token on reconnect', async ({ page, phone,
 
   await expect.poll(async () => (await rider.api.sendRequest('getAccount')).status).toBe(401);
 });
+
+test('an account that was deleted elsewhere is removed from the phone after the 401', async ({
+  page,
+  phone,
+  record,
+  rider,
+}) => {
+  await fillLocalStores({ page, record, rider });
+
+  await rider.api.deleteAccount();
+  await page.goto('/');
+
+  await getButton(page, 'Send code').waitFor();
+  await expect.poll(async () => (await phone.getState()).isBackgroundTaskRunning).toBe(false);
+  await expectEmptyLocalStores({ page, phone, record, rider });
+});
+
+test('an account that was deleted after it signed out here is removed on reconnect', async ({
+  page,
+  phone,
+  record,
+  rider,
+}) => {
+  await fillLocalStores({ page, record, rider });
+  await phone.setState({ isOffline: true });
+  await openSettings(page);
+  await getButton(page, /^Sign out/).click();
+  await clickDialogButton(page, 'Sign out');
+  await getButton(page, 'Send code').waitFor();
+
+  await rider.api.deleteAccount();
+  await phone.setState({ isOffline: false });
+
+  await expectEmptyLocalStores({ page, phone, record, rider });
+});

@@ -19,7 +19,7 @@ export class TestPhone {
         localStorage.setItem('bendline.installed', 'true');
         localStorage.setItem('bendline.session', JSON.stringify(session));
       },
-      { token: rider.token, userId: rider.id, isNew: false },
+      { token: rider.token, statusToken: rider.statusToken, userId: rider.id, isNew: false },
     );
     await this.page.goto(path);
   }

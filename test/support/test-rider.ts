@@ -8,8 +8,8 @@ export type TestRider = Awaited<ReturnType<typeof createRider>>;
 
 /** Signs in an account that has not been through profile setup, skipping the e-mailed code. */
 export async function createNewAccount(backend: TestBackend, email = `${randomUUID()}@bendline.test`) {
-  const { token, userId } = await createSession(backend.parts, email);
-  return { id: userId, email, token, api: createTestApi(backend.url, token) };
+  const { token, statusToken, userId } = await createSession(backend.parts, email);
+  return { id: userId, email, token, statusToken, api: createTestApi(backend.url, token) };
 }
 
 /** Creates a signed-in rider with a profile. */

@@ -28,7 +28,12 @@ jest.mock('./route-context', () => ({
 jest.dontMock('react-native-reanimated');
 jest.useFakeTimers();
 
-const SESSION = { token: 'token', userId: '3f0c1a52-7d1e-4b8a-9c55-2e6f4d7b9a10', isNew: false };
+const SESSION = {
+  token: 'token',
+  statusToken: 'status',
+  userId: '3f0c1a52-7d1e-4b8a-9c55-2e6f4d7b9a10',
+  isNew: false,
+};
 // NativeWind uses console.log to report a class change that remounts a component.
 const consoleSpies = ['error', 'warn', 'log'].map((method) => jest.spyOn(console, method));
 

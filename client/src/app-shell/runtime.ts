@@ -23,24 +23,28 @@ export function createRuntime(services: Services) {
   // By default expo-sqlite shares the connection, also with its inspector, outside the database's lock.
   const openConnection = () => openDatabaseAsync('bendline.db', { useNewConnection: true });
   const database = createLocalDatabase(openConnection, MIGRATIONS);
-  const sessionStore = createSessionStore(services.secrets, { switchAccount, prepareSignOut });
+  const sessionStore = createSessionStore(services.secrets, {
+    switchAccount,
+    prepareSignOut,
+    prepareSessionEnd,
+  });
+  const { getSession } = sessionStore;
   let eraseQueryCache: (() => Promise<void>) | undefined;
 
   const apiOptions = { apiUrl: services.apiUrl, onUnauthorized: handleUnauthorized };
-  const api = createApiClient({ ...apiOptions, getToken: () => sessionStore.getSession()?.token });
+  const api = createApiClient({ ...apiOptions, getToken: () => getSession()?.token });
   const createApi = (token: string) => createApiClient({ ...apiOptions, getToken: () => token });
-  const sessionCleanup = createSessionCleanup({ ...services, createApi, deleteLocalData });
+  const sessionCleanup = createSessionCleanup({ ...services, createApi, getSession, deleteLocalData });
 
   const { rideStore, uploadQueue, rideDownloader, photoFiles } = createRideSync({
     ...services,
     database,
-    getSession: sessionStore.getSession,
+    getSession,
     watchSession: sessionStore.state.subscribe,
     createApi,
     onJobCompleted(job, result) {
       // The query cache belongs to the signed-in account, which can change while a job is in flight.
-      if (job.accountId === sessionStore.getSession()?.userId)
-        invalidateServerQueries(queryClient, job, result);
+      if (job.accountId === getSession()?.userId) invalidateServerQueries(queryClient, job, result);
     },
   });
   rideStore.watchChanges((rideIds) => invalidateRideQueries(queryClient, rideIds));
@@ -65,20 +69,25 @@ export function createRuntime(services: Services) {
     services.files.deleteTemporaryFiles?.();
   }
 
+  function prepareSessionEnd(session: Session): Promise<void> {
+    return sessionCleanup.watchForDeletion(session);
+  }
+
   function handleUnauthorized(rejectedToken: string): void {
-    if (sessionStore.getSession()?.token === rejectedToken) void sessionStore.clearSession();
+    if (getSession()?.token === rejectedToken) void sessionStore.clearSession();
   }
 
   async function deleteLocalData(userId: string): Promise<void> {
     await loadStoredState();
     // The session goes first, so that no screen or upload writes the account's data again.
-    if (sessionStore.getSession()?.userId === userId) await sessionStore.clearSession();
+    if (getSession()?.userId === userId) await sessionStore.clearSession();
     deleteAccountSettings(userId);
     await recorder.deleteAccountData(userId);
     await routeFollower.stopFollowing(userId);
     await rideStore.deleteAccountData(userId);
     await eraseDeletedRows(database);
-    services.files.deleteTemporaryFiles?.();
+    // Another rider may be using a picked file; their sign-out deletes the files instead.
+    if (!getSession()) services.files.deleteTemporaryFiles?.();
   }
 
   const runPendingCleanups = () => void sessionCleanup.runPendingCleanups();

@@ -27,6 +27,12 @@ export const accountEndpoints = {
     response: signInResultSchema,
   },
   deleteSession: { method: 'delete', path: '/auth/session', summary: 'Sign out and revoke the token' },
+  getAccountStatus: {
+    method: 'get',
+    path: '/auth/account-status',
+    summary: "Check with a sign-in's statusToken whether its account is deleted",
+    response: z.object({ isDeleted: z.boolean() }),
+  },
   getAccount: { method: 'get', path: '/me', summary: 'Get the signed-in rider', response: accountSchema },
   updateAccount: {
     method: 'patch',

@@ -21,5 +21,10 @@ const signInCodeSchema = z
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeVerificationSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 
-export const signInResultSchema = z.object({ token: z.string(), isNew: z.boolean(), userId: z.string() });
+export const signInResultSchema = z.object({
+  token: z.string(),
+  statusToken: z.string().describe('The bearer token of GET /auth/account-status. It outlives the account.'),
+  isNew: z.boolean(),
+  userId: z.string(),
+});
 export type SignInResult = z.infer<typeof signInResultSchema>;

@@ -63,3 +63,12 @@ export async function findSession(db: Queryable, tokenHash: Buffer): Promise<Ses
 export async function deleteSession(db: Queryable, tokenHash: Buffer) {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
+
+/** The time of the first migration, which tells databases apart and survives a dump and restore. */
+export async function getDatabaseId(db: Queryable): Promise<string> {
+  const [migration] = await db.query<{ time: string }>(
+    "SELECT to_char(run_on, 'YYYYMMDDHH24MISSUS') AS time FROM migrations ORDER BY id LIMIT 1",
+  );
+  if (!migration) throw new Error('The migrations table is empty');
+  return migration.time;
+}

@@ -2,8 +2,12 @@ import type { Request } from 'express';
 import { createUnauthorizedError } from '../api-error';
 import { hashText } from '../services/auth.service';
 
-export function readTokenHash(request: Request): Buffer {
+export function readToken(request: Request): string {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw createUnauthorizedError();
-  return hashText(token);
+  return token;
+}
+
+export function readTokenHash(request: Request): Buffer {
+  return hashText(readToken(request));
 }

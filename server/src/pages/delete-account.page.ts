@@ -10,7 +10,8 @@ function renderError(message?: string): string {
 export function createEmailStep(email: string, errorMessage?: string): PageContent {
   return {
     title: TITLE,
-    body: `<p>This removes your profile, rides, photos, bikes, posts, comments and follows. It can't be undone.</p>
+    body: `<p>This removes your profile, rides, photos, bikes, posts, comments and follows, and any ride that
+    is still waiting to upload from your phone. It can't be undone.</p>
     <section>
       <form method="post">
         <label for="email">E-mail address</label>
@@ -41,6 +42,6 @@ export function createCodeStep(email: string, errorMessage?: string): PageConten
 
 export const ACCOUNT_DELETED_PAGE: PageContent = {
   title: 'Account deleted',
-  body: `<p>This server no longer has an account for that address. To remove what is stored on your phone too,
-    uninstall the app.</p>`,
+  body: `<p>This server no longer has an account for that address. The app erases what is stored on your phone
+    when you next open it online.</p>`,
 };

@@ -1,7 +1,17 @@
 import { endpoints } from '@bendline/core/api/endpoints';
+import { readToken } from '../middleware/bearer-token';
+import { getAccountStatus } from '../services/account-status.service';
 import * as authService from '../services/auth.service';
 import { consumeCode, sendCode } from '../services/sign-in-code.service';
-import { definePublicRoute, defineRoute } from './route';
+import { definePublicRoute, defineRoute, type Route } from './route';
+
+/** Authenticated by a status token, so it needs no session. */
+const accountStatusRoute: Route = {
+  endpoint: endpoints.getAccountStatus,
+  async handleRequest({ database }, request, response) {
+    response.json(await getAccountStatus(database, readToken(request)));
+  },
+};
 
 export const authRoutes = [
   definePublicRoute(endpoints.requestSignInCode, (parts, { body, request }) =>
@@ -12,4 +22,5 @@ export const authRoutes = [
     return authService.createSession(parts, body.email);
   }),
   defineRoute(endpoints.deleteSession, (parts, { tokenHash }) => authService.deleteSession(parts, tokenHash)),
+  accountStatusRoute,
 ];

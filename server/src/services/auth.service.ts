@@ -3,6 +3,7 @@ import type { SignInResult } from '@bendline/core/schemas/auth';
 import { ApiError, createUnauthorizedError } from '../api-error';
 import * as authDb from '../db/auth.db';
 import type { ServerParts } from '../server-parts';
+import { createStatusToken } from './account-status.service';
 
 export function hashText(text: string): Buffer {
   return hash('sha256', text, 'buffer');
@@ -15,7 +16,8 @@ export async function createSession({ database }: ServerParts, email: string): P
   const session = await authDb.findSession(database, tokenHash);
   if (!session)
     throw new ApiError(403, 'suspended', 'This account is suspended for breaking the community rules.');
-  return { token, isNew: !session.hasProfile, userId: session.userId };
+  const statusToken = await createStatusToken(database, session.userId);
+  return { token, statusToken, isNew: !session.hasProfile, userId: session.userId };
 }
 
 export async function requireSession({ database }: ServerParts, tokenHash: Buffer): Promise<authDb.Session> {

@@ -5,8 +5,9 @@ const SECRET_KEY = 'bendline.pendingCleanups';
 
 /** The part of a sign-out or account deletion that needs a reply from the server. */
 export interface PendingCleanup {
-  kind: 'revokeToken' | 'confirmDeletion';
+  kind: 'revokeToken' | 'checkDeletion';
   userId: string;
+  /** The session's token to revoke, or the account's status token. */
   token: string;
 }
 
@@ -23,13 +24,11 @@ export function createPendingCleanups(secrets: SecretStore) {
   return {
     listCleanups,
 
-    /** Resolves to false if `cleanup` was already listed. */
     addCleanup: (cleanup: PendingCleanup) =>
       mutex.runExclusive(async () => {
         const cleanups = await listCleanups();
-        if (cleanups.some((other) => isSameCleanup(other, cleanup))) return false;
+        if (cleanups.some((other) => isSameCleanup(other, cleanup))) return;
         await secrets.setSecret(SECRET_KEY, JSON.stringify([...cleanups, cleanup]));
-        return true;
       }),
 
     removeCleanup: (cleanup: PendingCleanup) =>

@@ -14,9 +14,12 @@ interface SessionHooks {
   switchAccount: (userId: string | null) => Promise<void>;
   /** Runs when the rider signs out, but not for a 401. */
   prepareSignOut: (session: Session) => Promise<void>;
+  /** Runs before a session is forgotten, for any reason. */
+  prepareSessionEnd: (session: Session) => Promise<void>;
 }
 
-export function createSessionStore(secrets: SecretStore, { switchAccount, prepareSignOut }: SessionHooks) {
+export function createSessionStore(secrets: SecretStore, hooks: SessionHooks) {
+  const { switchAccount, prepareSignOut, prepareSessionEnd } = hooks;
   const state = createStore<{ session: Session | null }>(() => ({ session: null }));
   const mutex = new Mutex();
 
@@ -31,6 +34,8 @@ export function createSessionStore(secrets: SecretStore, { switchAccount, prepar
   /** Forgets the session. Recordings and queued uploads stay, keyed by account. */
   function clearSession() {
     return mutex.runExclusive(async () => {
+      const { session } = state.getState();
+      if (session) await prepareSessionEnd(session);
       await secrets.deleteSecret(SESSION_SECRET_KEY);
       await publishSession(null);
     });
