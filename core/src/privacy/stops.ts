@@ -16,6 +16,7 @@ const MIN_REVERSAL_DEG = 150;
 /** Consecutive points from `first` to `last`; all but `last` are within some radius of `first`. */
 interface Step {
   first: RoutePoint;
+  beforeLast: RoutePoint;
   last: RoutePoint;
   edgeCount: number;
 }
@@ -26,16 +27,17 @@ function splitIntoSteps(segment: readonly RoutePoint[], radiusM: number): Step[]
   segment.forEach((last, index) => {
     const first = segment[firstIndex] ?? last;
     if (computeDistanceM(first, last) < radiusM) return;
-    steps.push({ first, last, edgeCount: index - firstIndex });
+    steps.push({ first, beforeLast: segment[index - 1] ?? first, last, edgeCount: index - firstIndex });
     firstIndex = index;
   });
   return steps;
 }
 
-/** Whether the step took much longer than riding it would, which also finds a stand between two sparse points. */
-function isStand({ first, last }: Step): boolean {
-  const ridingSeconds = computeDistanceM(first, last) / SLOWEST_RIDING_SPEED_MPS;
-  return (computeIntervalSeconds(first, last) ?? 0) - ridingSeconds >= MIN_STAND_SECONDS;
+/** The last edge counts by how much longer it took than riding would, which finds a stand between sparse points. */
+function isStand({ first, beforeLast, last }: Step): boolean {
+  const ridingSeconds = computeDistanceM(beforeLast, last) / SLOWEST_RIDING_SPEED_MPS;
+  const delaySeconds = Math.max(0, (computeIntervalSeconds(beforeLast, last) ?? 0) - ridingSeconds);
+  return (computeIntervalSeconds(first, beforeLast) ?? 0) + delaySeconds >= MIN_STAND_SECONDS;
 }
 
 function isReversal(step: Step, laterStep: Step | undefined): boolean {

@@ -39,6 +39,11 @@ describe('the home zone, on a ride between two other places', () => {
     ['pauses', [approach, departure]],
     ['resumes', [approach.slice(0, 100), departure]],
     ['stands for 100 seconds', [addTimes(road, (index) => (index === approach.length ? 0.1 : 20))]],
+    ['stands for 33 seconds', [addTimes(road, (index) => (index === approach.length ? 0.3 : 20))]],
+    [
+      'stands for a minute before a long edge',
+      [addTimes(createGridLine([-6000, 0], [0, 0], [6, 0], [6000, 0]), (index) => (index === 2 ? 0.1 : 20))],
+    ],
     ['stands between two sparse points', [addTimes(sparseRoad, (index) => (index === 2 ? 2 : 20))]],
     [
       'drifts, without times,',
