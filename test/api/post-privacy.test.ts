@@ -91,6 +91,17 @@ test('a pause at home is hidden on a ride between other places', async () => {
   expect(measureClearanceM(route, HOME)).toBeGreaterThan(498);
 });
 
+const strayPoints = createGridLine([0, 8000], [4, 8000]);
+
+test.each([
+  ['starts at home after stale first fixes', [strayPoints, createGridLine([0, 0], [10_000, 0])]],
+  ['pauses at home and is finished elsewhere', [createGridLine([10_000, 0], [0, 0]), strayPoints]],
+])('home is hidden on a first post that %s', async (_description, segments) => {
+  const { route } = await postRide(await createRider(backend), segments);
+  expect(route).toHaveLength(1);
+  expect(measureClearanceM(route, HOME)).toBeGreaterThan(498);
+});
+
 test('a ride that is hidden whole posts with its distance and duration', async () => {
   const post = await postRide(await createRider(backend), [
     createGridLine([0, 0], [400, 0], [-400, 0], [0, 0]),

@@ -1,6 +1,6 @@
 import type { Segments } from '../geo/coordinate';
 import type { PostPreview } from '../schemas/post';
-import { getRideEnds } from './privacy-zone';
+import { findHiddenEnds } from './hidden-ends';
 import { buildPublicView } from './public-view';
 import type { RoutePoint } from './route-point';
 
@@ -10,6 +10,6 @@ export function approximatePostPreview(
   movingSeconds: number,
   hideEnds: boolean,
 ): PostPreview {
-  const zoneCenters = hideEnds ? getRideEnds(segments) : null;
+  const zoneCenters = hideEnds ? findHiddenEnds(segments) : null;
   return buildPublicView({ segments, movingSeconds, photoPositions: [] }, zoneCenters).preview;
 }

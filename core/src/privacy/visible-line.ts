@@ -3,7 +3,8 @@ import { METERS_PER_DEGREE } from '../geo/local-plane';
 import { countPoints } from '../geo/simplify';
 import { isInCircle, type Circle } from './circle';
 import { cutCircles } from './cut-circles';
-import { getRideEnds, ZONE_RADIUS_M } from './privacy-zone';
+import { findHiddenEnds } from './hidden-ends';
+import { ZONE_RADIUS_M } from './privacy-zone';
 import type { RoutePoint } from './route-point';
 import { findStops } from './stops';
 
@@ -34,10 +35,9 @@ function selectCirclesWithStops(circles: readonly Circle[], stops: Coordinate[])
  * not cut, because the gap would reveal the zone. When in doubt, nothing is visible.
  */
 export function findVisibleLine(segments: Segments<RoutePoint>, zones: readonly Circle[]): RoutePoint[][] {
-  const stopZones = selectCirclesWithStops(zones, findStops(segments));
-  const areEndsCovered = getRideEnds(segments).every((end) =>
-    stopZones.some((zone) => isInCircle(end, zone)),
-  );
+  const ends = findHiddenEnds(segments);
+  const stopZones = selectCirclesWithStops(zones, [...ends, ...findStops(segments)]);
+  const areEndsCovered = ends.every((end) => stopZones.some((zone) => isInCircle(end, zone)));
   const isWithinWorkLimit = countPoints(segments) * stopZones.length <= MAX_INTERSECTION_TEST_COUNT;
   return areEndsCovered && isWithinWorkLimit ? cutCircles(segments, stopZones) : [];
 }

@@ -1,9 +1,9 @@
 import type { Coordinate } from '@bendline/core/geo/coordinate';
-import { getRideEnds } from '@bendline/core/privacy/privacy-zone';
-import { decodeRoute, type EncodedRoute } from '@bendline/core/track/track-codec';
+import { findHiddenEnds } from '@bendline/core/privacy/hidden-ends';
+import { decodeRoute, decodeTrack, type EncodedTrack } from '@bendline/core/track/track-codec';
 
-function decodeRideEnds(route: EncodedRoute): Coordinate[] {
-  return getRideEnds(decodeRoute(route));
+function decodeRideEnds(track: EncodedTrack): Coordinate[] {
+  return findHiddenEnds(decodeTrack(track, 0) ?? decodeRoute(track));
 }
 
 export default { moduleUrl: import.meta.url, run: decodeRideEnds };
