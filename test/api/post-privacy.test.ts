@@ -2,6 +2,7 @@ import { computeDestination } from '@bendline/core/geo/bearing';
 import { computeDistanceM, computeLengthM } from '@bendline/core/geo/distance';
 import { decodePolyline } from '@bendline/core/geo/polyline';
 import { postCardSchema, postPreviewSchema, postSchema } from '@bendline/core/schemas/post';
+import { encodeTrack } from '@bendline/core/track/track-codec';
 import { listPrivacyZones } from '@bendline/server/db/privacy-zone.db';
 import { expect, test } from 'vitest';
 import { createGridLine, HOME, measureClearanceM, offsetFromHome } from '../support/local-grid';
@@ -100,6 +101,20 @@ test.each([
   const { route } = await postRide(await createRider(backend), segments);
   expect(route).toHaveLength(1);
   expect(measureClearanceM(route, HOME)).toBeGreaterThan(498);
+});
+
+test("a night's stop in the middle of a first post is hidden", async () => {
+  const rider = await createRider(backend);
+  const addHours = (points, hours) =>
+    points.map((point, index) => ({ ...point, speedMps: 20, timeMs: hours[index] * 3_600_000 }));
+  const segments = [
+    addHours(createGridLine([0, -8000], [0, 0]), [0, 0.25]),
+    addHours(createGridLine([0, 20], [0, 8000]), [14, 14.25]),
+  ];
+  const ride = await createRide(rider, { segments, ...encodeTrack(segments, 0) });
+  const { route } = await createPost(rider, { rideId: ride.id });
+  expect(route).toHaveLength(2);
+  expect(measureClearanceM(route, HOME)).toBeGreaterThan(470);
 });
 
 test('a ride that is hidden whole posts with its distance and duration', async () => {

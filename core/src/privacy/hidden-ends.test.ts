@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addTimes, createGridLine, HOME, measureClearanceM } from '../../../test/support/local-grid';
 import { resampleLine } from '../geo/resample';
 import { approximatePostPreview } from './approximate-preview';
@@ -27,4 +27,27 @@ test.each([
   ['a pause 3 km from the start', [roadFromHome.slice(0, 151), roadFromHome.slice(150)]],
 ])('%s hides no more than the two ends', (_description, segments) => {
   expect(createPreview(segments).distanceM).toBe(8000);
+});
+
+describe('a stop at home in the middle of a ride', () => {
+  const arrival = addTimes(roadToHome, () => 20);
+  const createDeparture = (stopHours) =>
+    addTimes(resampleLine(createGridLine([0, 0], [0, 10_000]), 20), () => 20).map((point) => ({
+      ...point,
+      timeMs: point.timeMs + arrival.at(-1).timeMs + stopHours * 3_600_000,
+    }));
+  const measureHomeClearanceM = (segments) =>
+    measureClearanceM(approximatePostPreview(segments, 1000, true).route, HOME);
+
+  test('is hidden if the ride is paused overnight', () => {
+    expect(measureHomeClearanceM([arrival, createDeparture(9)])).toBeGreaterThan(900);
+  });
+
+  test('is hidden if the recording runs overnight', () => {
+    expect(measureHomeClearanceM([[...arrival, ...createDeparture(9)]])).toBeGreaterThan(900);
+  });
+
+  test('gets no zone of its own if it lasts two hours', () => {
+    expect(measureHomeClearanceM([arrival, createDeparture(2)])).toBeLessThan(10);
+  });
 });

@@ -2,6 +2,7 @@ import type { Coordinate, Segments } from '../geo/coordinate';
 import { computeDistanceM, computeLengthM } from '../geo/distance';
 import { getRideEnds } from './privacy-zone';
 import type { RoutePoint } from './route-point';
+import { findParkingPlaces } from './stops';
 
 const MIN_RIDDEN_LENGTH_M = 200;
 // Longer than any edge that is recorded while fixes arrive.
@@ -26,12 +27,16 @@ function dropStrayStart(points: readonly RoutePoint[]): readonly RoutePoint[] {
 }
 
 /**
- * The places that need a zone: the first and last points, and where the riding starts and finishes. They
- * differ if the track begins with stale fixes, or ends with a few fixes taken after the bike was parked.
+ * The places that need a zone. The riding does not start at the first point if that is a stale fix, nor
+ * finish at the last if that was taken after the rider left the bike. A night's stop ends one day's riding.
  */
 export function findHiddenEnds(segments: Segments<RoutePoint>): Coordinate[] {
   const riddenSegments = segments.filter((segment) => computeLengthM([segment]) >= MIN_RIDDEN_LENGTH_M);
   const ridingStart = dropStrayStart(riddenSegments[0] ?? []).slice(0, 1);
   const ridingFinish = dropStrayStart([...(riddenSegments.at(-1) ?? [])].reverse()).slice(0, 1);
-  return [...getRideEnds(segments), ...getRideEnds([ridingStart, ridingFinish])];
+  return [
+    ...getRideEnds(segments),
+    ...getRideEnds([ridingStart, ridingFinish]),
+    ...findParkingPlaces(segments),
+  ];
 }

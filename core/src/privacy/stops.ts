@@ -12,6 +12,9 @@ const SLOWEST_RIDING_SPEED_MPS = 5;
 const CLUSTER_RADIUS_M = 10;
 const MIN_CLUSTER_POINT_COUNT = 4;
 const MIN_REVERSAL_DEG = 150;
+const MIN_PARKED_SECONDS = 4 * 3600;
+// Bounds the zones that one ride can create.
+const MAX_PARKING_COUNT = 30;
 
 /** Consecutive points from `first` to `last`; all but `last` are within some radius of `first`. */
 interface Step {
@@ -64,4 +67,17 @@ function findSegmentStops(segment: readonly RoutePoint[]): Coordinate[] {
 /** Where the ride starts, finishes, pauses, stands or turns back. */
 export function findStops(segments: Segments<RoutePoint>): Coordinate[] {
   return segments.flatMap(findSegmentStops);
+}
+
+function computeStepSeconds({ first, last }: Step): number {
+  return computeIntervalSeconds(first, last) ?? 0;
+}
+
+/** Where the bike was left for hours, with the ride paused or not, and where the ride then went on. */
+export function findParkingPlaces(segments: Segments<RoutePoint>): Coordinate[] {
+  return splitIntoSteps(segments.flat(), STAND_RADIUS_M)
+    .filter((step) => computeStepSeconds(step) >= MIN_PARKED_SECONDS)
+    .sort((a, b) => computeStepSeconds(b) - computeStepSeconds(a))
+    .slice(0, MAX_PARKING_COUNT)
+    .flatMap(({ beforeLast, last }) => getRideEnds([[beforeLast, last]]));
 }
