@@ -50,6 +50,7 @@ test.each([
     Date.UTC(2026, 4, 17, 12, 3, 9),
   ],
   [{ DateTimeOriginal: '2026:05:17 14:03:09' }, new Date(2026, 4, 17, 14, 3, 9).getTime()],
+  [{ DateTimeOriginal: '1970:01:01 00:00:00', OffsetTimeOriginal: '+01:00' }, null],
   [null, null],
 ])('reads the capture time from EXIF %j', async (exif, expectedTimeMs) => {
   stubPickedImage({ exif });

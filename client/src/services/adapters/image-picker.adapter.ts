@@ -1,4 +1,5 @@
 import { LIMITS } from '@bendline/core/limits';
+import { timestampSchema } from '@bendline/core/schemas/common';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { ImagePickerService, PickedImage } from '../image-picker';
@@ -9,7 +10,8 @@ const JPEG_QUALITY = 0.85;
 function readCaptureTimeMs({ exif }: ImagePicker.ImagePickerAsset): number | null {
   const localTime = String(exif?.DateTimeOriginal).replace(/^(\d{4}):(\d{2}):(\d{2}) /, '$1-$2-$3T');
   const timeMs = Date.parse(localTime + String(exif?.OffsetTimeOriginal ?? ''));
-  return Number.isNaN(timeMs) ? null : timeMs;
+  // A camera with an unset clock can write a time for which the server would refuse the photo.
+  return timestampSchema.safeParse(new Date(timeMs).toJSON()).success ? timeMs : null;
 }
 
 /** Always re-encodes, which converts HEIC and drops metadata. */
