@@ -55,7 +55,9 @@ export function createSessionStore(secrets: SecretStore, hooks: SessionHooks) {
           await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
         }
         const stored = await secrets.getSecret(SESSION_SECRET_KEY);
-        if (stored) await publishSession(signInResultSchema.parse(JSON.parse(stored)));
+        // An invalid session would otherwise fail every launch; signing in again loses nothing.
+        const session = stored && signInResultSchema.safeParse(JSON.parse(stored)).data;
+        if (session) await publishSession(session);
       }),
 
     saveSession: (session: Session) =>
