@@ -1,13 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
 import { createSession as createServerSession } from '@bendline/server/services/auth.service';
 import fc from 'fast-check';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../client/src/api/api-client';
 import { decodeRideTrack } from '../../client/src/features/rides/ride-track';
 import { startSharedBackend } from '../support/shared-backend';
 import { startFaultProxy } from '../support/sync/fault-proxy';
 import { runArbitrary } from '../support/sync/random-steps';
-import { createFinishedRide } from '../support/sync/ride-data';
+import { createFinishedRide, createPostInput } from '../support/sync/ride-data';
 import { normalizeRecords, runSteps } from '../support/sync/run-steps';
 import { SyncPhone } from '../support/sync/sync-phone';
 import { createJpeg } from '../support/test-images';
@@ -115,4 +115,31 @@ it("gives a new phone the ride's points, times and speeds", async () => {
 
   const track = await newPhone.rideStore.findTrack(rider.id, ride.id);
   expect(decodeRideTrack(track, ride.startedAtMs).timedSegments).toEqual(ride.segments);
+});
+
+describe('an offline import of a ride that the server already has', () => {
+  async function importSecondCopy({ photoCount = 0, hasPost = false }) {
+    const rider = await createRider(backend);
+    const phone = createPhone(backend.url);
+    phone.setSession({ userId: rider.id, token: rider.token });
+    phone.setOnline(false);
+    const copy = createFinishedRide(phone, { isImported: true, photoCount });
+    for (const ride of [createFinishedRide(phone), copy]) await phone.rideStore.saveRide(rider.id, ride);
+    if (hasPost) await phone.rideStore.queuePost(rider.id, createPostInput(copy.id));
+    phone.setOnline(true);
+    await phone.uploadQueue.retryJobs();
+    return { phone, rider, copy };
+  }
+
+  it('is dropped', async () => {
+    const { phone, rider, copy } = await importSecondCopy({});
+    expect(await phone.rideStore.findRide(rider.id, copy.id)).toBeNull();
+  });
+
+  it.each([{ photoCount: 1 }, { hasPost: true }])('stays, with the reason, if it has %o', async (options) => {
+    const { phone, rider, copy } = await importSecondCopy(options);
+    expect(await phone.rideStore.listUnsentRides(rider.id)).toEqual([
+      { rideId: copy.id, errorMessage: expect.stringContaining('You already have this ride') },
+    ]);
+  });
 });

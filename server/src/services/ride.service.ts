@@ -26,7 +26,11 @@ async function rejectDuplicateImport(db: Queryable, ownerId: string, input: Ride
   const earliestStart = new Date(startedAtMs - MAX_START_DELAY_MS);
   const savedRides = await rideDb.listRidesStartedBetween(db, ownerId, earliestStart, new Date(startedAtMs));
   if (savedRides.some((savedRide) => isSameTrack(savedRide, { startedAtMs, distanceM }))) {
-    throw new ApiError(410, 'duplicate_import', 'You already have this ride.');
+    throw new ApiError(
+      410,
+      'duplicate_import',
+      'You already have this ride. Delete this copy and use the other.',
+    );
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Post } from '@bendline/core/schemas/post';
 import { rideListItemSchema, type RideListItem, type RidePhoto } from '@bendline/core/schemas/ride';
-import { ConnectionError, hasStatus } from '../../api/api-error';
+import { ApiError, ConnectionError, hasStatus } from '../../api/api-error';
 import { listPhotos } from '../rides/store/ride-photos-db';
 import type { RideStorage } from '../rides/store/ride-storage';
 import { findTrack } from '../rides/store/ride-tracks-db';
@@ -8,6 +8,7 @@ import { findRide } from '../rides/store/rides-db';
 import { MissingFileError } from './retry-policy';
 import { fetchRide, isMissingRecordError, type SyncApi } from './sync-api';
 import { isDeleteJob, type UploadJob } from './upload-job';
+import { listRideJobs } from './upload-jobs-db';
 
 export type JobResult =
   | { type: 'rideSaved'; ride: RideListItem }
@@ -105,12 +106,19 @@ async function resolveMissingRecord(job: UploadJob, api: SyncApi, error: unknown
   throw error;
 }
 
+/** Dropping such a ride would silently drop the photos or post that wait for it. */
+async function isDuplicateWithAdditions(job: UploadJob, { storage }: SendContext, error: unknown) {
+  if (!(error instanceof ApiError && error.code === 'duplicate_import')) return false;
+  const jobs = await listRideJobs(storage.database, job);
+  return jobs.some(({ kind }) => kind === 'createPhoto' || kind === 'createPost');
+}
+
 /** Every request is idempotent, so a job can be sent again after any error. */
 export async function sendJob(job: UploadJob, context: SendContext): Promise<JobResult> {
   try {
     return await sendRequests(job, context);
   } catch (error) {
-    if (isMissingRecordError(error)) return resolveMissingRecord(job, context.api, error);
-    throw error;
+    if (!isMissingRecordError(error) || (await isDuplicateWithAdditions(job, context, error))) throw error;
+    return resolveMissingRecord(job, context.api, error);
   }
 }
