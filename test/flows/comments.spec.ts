@@ -71,6 +71,14 @@ test('a comment edited after a lost reply replaces its first version', async ({ 
   expect(await listComments()).toMatchObject([{ text: 'Nice road' }]);
 });
 
+test('asks before discarding an unsent comment', async ({ page, phone }) => {
+  await phone.openAs(commenter, `/post/${post.id}`);
+  await page.getByLabel('Your comment').fill('Half written');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(page.getByLabel('Your comment')).toHaveValue('Half written');
+});
+
 test('refuses a comment over 500 characters and keeps it', async ({ page, phone }) => {
   await phone.openAs(commenter, `/post/${post.id}`);
   await sendComment(page, 'a'.repeat(501));

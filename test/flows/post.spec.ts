@@ -2,6 +2,7 @@ import type { Post } from '@bendline/core/schemas/post';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser-test';
 import { getPostCard, openPost, readPersistedQueries, selectPostOption } from '../support/feed-page';
+import { suspendRequests } from '../support/request-faults';
 import type { TestBackend } from '../support/test-backend';
 import { createPost } from '../support/test-posts';
 import { createRider, type TestRider } from '../support/test-rider';
@@ -41,6 +42,17 @@ test('pins only the photos outside the hidden ends, and a pin opens the gallery'
   await expect(page.getByLabel(/on the map$/)).toHaveCount(1);
   await page.getByLabel('Photo 2 on the map').click();
   await expect(page.getByText('2 of 2')).toBeVisible();
+});
+
+test('a post opened from the feed shows its caption and figures before it loads', async ({ page, phone }) => {
+  await suspendRequests(page, `**/api/posts/${post.id}`);
+  await phone.openAs(viewer);
+  await openPost(page, CAPTION);
+  await page.getByRole('heading', { name: 'Post', exact: true }).waitFor();
+
+  await expect(page.getByText(CAPTION).filter({ visible: true })).toHaveCount(1);
+  await expect(page.getByRole('group', { name: /^Distance/ })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
 test('shares a link to the post', async ({ page, phone, context }) => {

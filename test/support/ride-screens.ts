@@ -11,6 +11,7 @@ export const getVisibleText = (page: Page, text: string | RegExp) =>
 export async function openRide(page: Page, title: string) {
   await getButton(page, new RegExp(`^${title} `)).click();
   await page.getByRole('heading', { name: title }).waitFor();
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor({ state: 'hidden' });
 }
 
 /** From Ride Detail. */

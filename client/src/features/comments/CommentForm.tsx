@@ -7,6 +7,7 @@ import { FormError } from '../../components/form/FormError';
 import { FormField } from '../../components/form/FormField';
 import { createSchemaResolver } from '../../components/form/schema-resolver';
 import { createSubmitHandler } from '../../components/form/submit-handler';
+import { useDiscardGuard } from '../../components/form/use-discard-guard';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/Screen';
 import { useSendComment } from './use-send-comment';
@@ -25,6 +26,7 @@ export function CommentForm({ postId, listedComments, onSent }: CommentFormProps
   const form = useForm({ resolver: createSchemaResolver(commentFormSchema), defaultValues: { text: '' } });
   const draftText = useWatch({ control: form.control, name: 'text' }).trim();
   const sendComment = useSendComment(postId, listedComments);
+  useDiscardGuard(draftText !== '' && !form.formState.isSubmitting);
 
   const submitComment = createSubmitHandler(form, async ({ text }) => {
     await sendComment(text);

@@ -12,8 +12,8 @@ import { CommentForm } from './CommentForm';
 import { CommentRow } from './CommentRow';
 import { useComments } from './use-comments';
 
-/** Keeps the bottom of the header, with the like button and the heading, above the first comment. */
-const VISIBLE_HEADER_HEIGHT = 120;
+/** Keeps the bottom of the header, with its heading, above the first comment. */
+const VISIBLE_HEADER_HEIGHT = 52;
 
 interface CommentThreadProps {
   post: Post;

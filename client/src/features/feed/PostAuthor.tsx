@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { IconLabel } from '../../components/IconLabel';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRelativeTime } from './use-relative-time';
@@ -30,5 +31,18 @@ export function PostAuthor({ post, className = '' }: { post: PostCard; className
         </View>
       </View>
     </Touchable>
+  );
+}
+
+/** Render inside a `SkeletonGroup`. */
+export function PostAuthorSkeleton() {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="h-11 w-11 rounded-full" />
+      <View className="gap-2">
+        <Skeleton className="h-4 w-32 rounded-small" />
+        <Skeleton className="h-3 w-44 rounded-small" />
+      </View>
+    </View>
   );
 }

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../format/measurements';
 import { CountButton } from './CountButton';
 import { LikeButton } from './LikeButton';
-import { PostAuthor } from './PostAuthor';
+import { PostAuthor, PostAuthorSkeleton } from './PostAuthor';
 import { PostMedia } from './PostMedia';
 import { PostStats } from './PostStats';
 
@@ -55,13 +55,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostCardData })
 export function PostCardSkeleton() {
   return (
     <Card className="gap-3 p-3">
-      <View className="flex-row items-center gap-3">
-        <Skeleton className="h-11 w-11 rounded-full" />
-        <View className="gap-2">
-          <Skeleton className="h-4 w-32 rounded-small" />
-          <Skeleton className="h-3 w-44 rounded-small" />
-        </View>
-      </View>
+      <PostAuthorSkeleton />
       <Skeleton className="h-60 rounded-panel" />
       <Skeleton className="mx-1 h-4 w-3/4 rounded-small" />
       <View className="flex-row gap-4 px-1">

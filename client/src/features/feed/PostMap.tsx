@@ -1,13 +1,13 @@
 import type { Segments } from '@bendline/core/geo/coordinate';
-import type { PostPhoto } from '@bendline/core/schemas/post';
 import { View } from 'react-native';
+import type { PinnablePhoto } from '../../components/route/route-markers';
 import { RouteMap } from '../../components/route/RouteMap';
 import { RoutePicture } from '../../components/route/RoutePicture';
 
 interface PostMapProps {
   segments: Segments;
   distanceM: number;
-  photos?: PostPhoto[];
+  photos?: readonly PinnablePhoto[];
   /** Receives the index in `photos`. */
   onPhotoPress?: (index: number) => void;
   /** Sets the size and radius. */

@@ -1,3 +1,4 @@
+import type { PostCard } from '@bendline/core/schemas/post';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { getErrorMessage } from '../../api/api-error';
@@ -5,58 +6,68 @@ import { navigateBack } from '../../app-shell/navigation';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { ScreenScrollView } from '../../components/Screen';
-import { SkeletonGroup } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Photo } from '../../components/Photo';
+import { RouteCardSkeleton } from '../../components/route/RouteCardSkeleton';
+import { RoutePicture } from '../../components/route/RoutePicture';
+import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { findCachedCard, type CachedPost } from './post-cache';
-import { PostAuthor } from './PostAuthor';
-import { PostCardSkeleton } from './PostCard';
-import { PostMedia } from './PostMedia';
-import { PostStats } from './PostStats';
+import { PostAuthorSkeleton } from './PostAuthor';
+import { PostOverview } from './PostOverview';
 
-interface PostPlaceholderProps {
-  postId: string;
-  query: UseQueryResult<CachedPost>;
-}
+type PostQuery = UseQueryResult<CachedPost>;
 
-/** Falls back to the post's cached card, so a post in the offline feed can still be read. */
-function PostLoadError({ postId, query }: PostPlaceholderProps) {
-  const card = findCachedCard(useQueryClient(), postId);
-  const retryLoad = () => void query.refetch();
-  if (!card) return <ErrorState error={query.error} onRetry={retryLoad} />;
-
+/** What the feed already holds of a post, so that it opens at once and can be read offline. */
+function CachedPostContent({ card, query }: { card: PostCard; query: PostQuery }) {
   return (
-    <ScreenScrollView>
-      <Banner
-        tone="warning"
-        title="The map and comments didn't load"
-        message={getErrorMessage(query.error)}
-        action={{ label: 'Retry', onPress: retryLoad }}
-      />
-      <PostAuthor post={card} />
-      {card.caption !== '' && <Text selectable>{card.caption}</Text>}
-      <PostMedia {...card} />
-      <PostStats stats={card} isLarge />
-    </ScreenScrollView>
+    <>
+      <ScreenScrollView>
+        <PostOverview post={card} map={<RoutePicture {...card} />}>
+          {query.isFetching && card.thumbnailRoute.length > 0 && (
+            <SkeletonGroup>
+              <Skeleton className="h-[52px] rounded-control" />
+            </SkeletonGroup>
+          )}
+        </PostOverview>
+        {card.photoUrl !== null && (
+          <Photo url={card.photoUrl} size="card" className="aspect-[3/2] w-full rounded-panel bg-border" />
+        )}
+      </ScreenScrollView>
+      {query.isError && !query.isFetching && (
+        <ScreenFooter>
+          <Banner
+            tone="warning"
+            title="The map and comments didn't load"
+            message={getErrorMessage(query.error)}
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
+          />
+        </ScreenFooter>
+      )}
+    </>
   );
 }
 
 /** Post Detail for a post that is loading, failed to load or is gone. */
-export function PostPlaceholder({ postId, query }: PostPlaceholderProps) {
-  if (query.isFetching) {
+export function PostPlaceholder({ postId, query }: { postId: string; query: PostQuery }) {
+  const card = findCachedCard(useQueryClient(), postId);
+
+  if (query.data === null && !query.isFetching) {
     return (
-      <SkeletonGroup className="p-4">
-        <PostCardSkeleton />
-      </SkeletonGroup>
+      <EmptyState
+        icon={MapPinOff}
+        title="This post isn't available"
+        message="It was deleted, or it's only for the rider's followers."
+        action={{ label: 'Go back', onPress: navigateBack }}
+      />
     );
   }
-  if (query.data !== null) return <PostLoadError postId={postId} query={query} />;
+  if (card) return <CachedPostContent card={card} query={query} />;
+  if (!query.isFetching) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   return (
-    <EmptyState
-      icon={MapPinOff}
-      title="This post isn't available"
-      message="It was deleted, or it's only for the rider's followers."
-      action={{ label: 'Go back', onPress: navigateBack }}
-    />
+    <SkeletonGroup className="gap-4 p-4">
+      <PostAuthorSkeleton />
+      <Skeleton className="my-1 h-4 w-3/4 rounded-small" />
+      <RouteCardSkeleton mapClassName="h-72" />
+    </SkeletonGroup>
   );
 }

@@ -12,7 +12,7 @@ interface PostStatsProps {
 export function PostStats({ stats, isLarge = false }: PostStatsProps) {
   const units = useUnits();
   return (
-    <View className={`flex-row ${isLarge ? 'gap-8' : 'gap-4'}`}>
+    <View className={`flex-row ${isLarge ? 'gap-6' : 'gap-4'}`}>
       <Stat label="Distance" isLarge={isLarge} {...formatDistance(stats.distanceM, units)} />
       <Stat label="Duration" isLarge={isLarge} {...formatDuration(stats.movingSeconds)} />
     </View>

@@ -25,7 +25,7 @@ export function RideWithoutTrack({ ride, error, onRetry }: RideWithoutTrackProps
         icon={CloudDownload}
         title="Map and photos didn't load"
         message={getErrorMessage(error)}
-        action={{ label: 'Try again', onPress: onRetry }}
+        action={{ label: 'Retry', onPress: onRetry }}
       />
       <Card>
         <ContourBackground seed={ride.distanceM} />
