@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser-test';
 import { getPostCard } from '../support/feed-page';
 import { createRider, type TestRider } from '../support/test-rider';
-import { addRidePhoto, createRide } from '../support/test-rides';
+import { addRidePhoto, createRide, createWindingRoad } from '../support/test-rides';
 
 let rider: TestRider;
 let rideId: string;
@@ -53,6 +53,29 @@ test('the preview shows the distance that is then published', async ({ page, pho
 
   await expect(getPostCard(page, 'Same figures').getByRole('group', { name: previewLabel })).toBeVisible();
   expect(previewLabel).not.toBe('Distance: 10.0 km');
+});
+
+test('the preview explains its shorter distance only while the ends are hidden', async ({ page, phone }) => {
+  await phone.openAs(rider, composerPath);
+  await expect(page.getByText('You rode 10.0 km.')).toBeVisible();
+
+  await page.getByRole('switch', { name: 'Hide start and finish' }).click();
+  await expect(getDistance(page)).toHaveAccessibleName('Distance: 10.0 km');
+  await expect(page.getByText('You rode')).toBeHidden();
+});
+
+test('the preview pins only the chosen photos outside the hidden ends', async ({ page, phone }) => {
+  const road = createWindingRoad();
+  const ride = await createRide(rider, { segments: [road] });
+  for (const [minute, position] of [road[0], road[240], road[260]].entries())
+    await addRidePhoto(rider, ride.id, { ...position, takenAt: `2026-06-06T08:0${minute}:00.000Z` });
+  await phone.openAs(rider, `/compose?rideId=${ride.id}`);
+  await page.getByRole('checkbox', { name: 'Include photo 1' }).click();
+  await page.getByRole('checkbox', { name: 'Include photo 2' }).click();
+  await expect(page.getByLabel(/^Photo \d on the map$/)).toHaveCount(1);
+
+  await page.getByRole('switch', { name: 'Hide start and finish' }).click();
+  await expect(page.getByLabel(/^Photo \d on the map$/)).toHaveCount(2);
 });
 
 test('showing the ends previews the whole ride with a warning', async ({ page, phone }) => {

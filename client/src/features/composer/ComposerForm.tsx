@@ -73,7 +73,12 @@ export function ComposerForm({ ride }: { ride: RideDetail }) {
           multiline
         />
         <VisibilityPicker value={visibility.value} onChange={visibility.onChange} />
-        <PostPreviewCard ride={ride} hideEnds={hideEnds.value} onHideEndsChange={hideEnds.onChange} />
+        <PostPreviewCard
+          ride={ride}
+          photoIds={photoIds.value}
+          hideEnds={hideEnds.value}
+          onHideEndsChange={hideEnds.onChange}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         {!hideEnds.value && (

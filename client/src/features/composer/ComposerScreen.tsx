@@ -8,6 +8,7 @@ import { NotFoundScreen } from '../../app-shell/NotFoundScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { RouteCardSkeleton } from '../../components/route/RouteCardSkeleton';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useRide } from '../rides/use-ride';
@@ -15,18 +16,25 @@ import { ComposerForm } from './ComposerForm';
 
 const BACK_ACTION = { label: 'Go back', onPress: navigateBack };
 
+function ComposerSkeleton() {
+  return (
+    <SkeletonGroup className="gap-2 p-4">
+      <Skeleton className="h-4 w-16 rounded-small" />
+      <Skeleton className="mb-3 h-24 rounded-control" />
+      <Skeleton className="h-4 w-24 rounded-small" />
+      <Skeleton className="h-12 rounded-full" />
+      <Skeleton className="mb-3 h-4 w-4/5 rounded-small" />
+      <Skeleton className="h-4 w-32 rounded-small" />
+      <RouteCardSkeleton mapClassName="h-64" />
+    </SkeletonGroup>
+  );
+}
+
 function ComposerContent({ rideId }: { rideId: string }) {
   const { data: ride, error, refetch } = useRide(rideId);
 
   if (ride === undefined) {
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <SkeletonGroup className="gap-4 p-4">
-        <Skeleton className="h-32 rounded-control" />
-        <Skeleton className="h-12 rounded-full" />
-        <Skeleton className="h-72 rounded-card" />
-      </SkeletonGroup>
-    );
+    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <ComposerSkeleton />;
   }
   if (ride === null) {
     return (

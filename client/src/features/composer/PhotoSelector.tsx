@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatCount } from '../../format/measurements';
 
 interface PhotoSelectorProps {
   photos: readonly { id: string; url: string }[];
@@ -32,7 +32,6 @@ function SelectionBadge({ position }: { position: number }) {
 }
 
 export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorProps) {
-  const hasSelection = selectedIds.length > 0;
   const unselectedIds = photos.map(({ id }) => id).filter((id) => !selectedIds.includes(id));
   const bulkAction =
     unselectedIds.length > 0
@@ -46,17 +45,15 @@ export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorPr
   }
 
   return (
-    <Card className="gap-2 py-3">
-      <View className="flex-row items-center gap-3 px-4">
+    <View className="-mx-4 -mt-1 gap-1">
+      <View className="flex-row items-center pl-4">
         <View className="flex-1">
-          <Text variant="bodyStrong">{hasSelection ? 'Photos' : 'Add your photos'}</Text>
+          <Text variant="smallStrong">{formatCount(photos.length, 'photo')} from this ride</Text>
           <Text variant="small" color="muted">
-            {hasSelection
-              ? `${selectedIds.length} of ${photos.length} in this post`
-              : 'Private until you add them.'}
+            {selectedIds.length > 0 ? `${selectedIds.length} in this post` : 'Private until you add them.'}
           </Text>
         </View>
-        <Button {...bulkAction} variant={hasSelection ? 'secondary' : 'primary'} size="pill" />
+        <Button {...bulkAction} variant="plain" size="pill" />
       </View>
       <ScrollView
         horizontal
@@ -78,6 +75,6 @@ export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorPr
           </Touchable>
         ))}
       </ScrollView>
-    </Card>
+    </View>
   );
 }

@@ -1,20 +1,32 @@
 import type { PostPreview } from '@bendline/core/schemas/post';
+import Motorbike from 'lucide-react-native/icons/motorbike';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { formatDistance, joinMeasurement } from '../../format/measurements';
 import { PostMap } from '../feed/PostMap';
 import { PostStats } from '../feed/PostStats';
 import { usePostSegments } from '../feed/use-post-segments';
+import { useBikeName } from '../rides/use-bike-name';
 import type { RideDetail } from '../rides/use-ride';
+import { useUnits } from '../settings/settings-store';
+import { listPinnablePhotos } from './preview-pins';
 import { usePostPreview } from './use-post-preview';
 
 interface PostPreviewCardProps {
   ride: RideDetail;
+  photoIds: readonly string[];
   hideEnds: boolean;
   onHideEndsChange: (hideEnds: boolean) => void;
+}
+
+interface PreviewContentProps extends Pick<PostPreviewCardProps, 'ride' | 'photoIds'> {
+  preview: PostPreview;
 }
 
 /** Not a control: the row that holds it has the switch role. */
@@ -27,19 +39,39 @@ function SwitchIndicator({ isOn }: { isOn: boolean }) {
   );
 }
 
-function PreviewContent({ preview }: { preview: PostPreview }) {
+function PreviewContent({ preview, ride, photoIds }: PreviewContentProps) {
   const segments = usePostSegments(preview);
+  const bikeName = useBikeName(ride.bikeId);
+  const units = useUnits();
+  const rideDistance = formatDistance(ride.distanceM, units);
+  const hasPhotos = photoIds.length > 0;
+  const pinnablePhotos = useMemo(
+    () => (hasPhotos ? listPinnablePhotos(ride.photos, segments) : []),
+    [hasPhotos, ride.photos, segments],
+  );
+
   return (
     <>
-      <PostMap segments={segments} distanceM={preview.distanceM} className="h-52 border-y border-border" />
-      <View className="px-4 py-3">
+      <PostMap
+        segments={segments}
+        distanceM={preview.distanceM}
+        photos={pinnablePhotos.filter(({ id }) => photoIds.includes(id))}
+        className="h-52 border-y border-border"
+      />
+      <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 py-3">
         <PostStats stats={preview} />
+        {bikeName !== undefined && <Pill icon={Motorbike} label={bikeName} />}
+        {rideDistance.value !== formatDistance(preview.distanceM, units).value && (
+          <Text variant="small" color="muted" className="w-full">
+            You rode {joinMeasurement(rideDistance)}. Only the visible part counts here.
+          </Text>
+        )}
       </View>
     </>
   );
 }
 
-export function PostPreviewCard({ ride, hideEnds, onHideEndsChange }: PostPreviewCardProps) {
+export function PostPreviewCard({ ride, photoIds, hideEnds, onHideEndsChange }: PostPreviewCardProps) {
   const { preview, isApproximate } = usePostPreview(ride, hideEnds);
 
   return (
@@ -57,7 +89,7 @@ export function PostPreviewCard({ ride, hideEnds, onHideEndsChange }: PostPrevie
           onPress={() => onHideEndsChange(!hideEnds)}
         />
         {preview ? (
-          <PreviewContent preview={preview} />
+          <PreviewContent preview={preview} ride={ride} photoIds={photoIds} />
         ) : (
           <SkeletonGroup>
             <Skeleton className="h-52" />
