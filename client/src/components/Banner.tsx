@@ -20,6 +20,8 @@ export interface BannerProps {
   title?: string;
   message: string;
   action?: Action;
+  /** A bar from edge to edge, for use directly below a header. */
+  isFullWidth?: boolean;
   /** For a banner that cannot scroll. */
   maxFontSizeMultiplier?: number;
   className?: string;
@@ -31,6 +33,7 @@ export function Banner({
   title,
   message,
   action,
+  isFullWidth = false,
   maxFontSizeMultiplier,
   className = '',
 }: BannerProps) {
@@ -38,7 +41,7 @@ export function Banner({
   return (
     <View
       role={tone === 'info' ? 'status' : 'alert'}
-      className={`flex-row items-center gap-3 rounded-panel border bg-card px-4 ${borderClass} ${className}`}
+      className={`flex-row items-center gap-3 bg-card px-4 ${isFullWidth ? 'border-b' : 'rounded-panel border'} ${borderClass} ${className}`}
     >
       <Icon icon={icon ?? defaultIcon} color={color} />
       <View className="flex-1 py-2.5">

@@ -31,7 +31,7 @@ function HeaderBar({ children }: { children: ReactNode }) {
 export function TabHeader({ title, children }: TabHeaderProps) {
   return (
     <HeaderBar>
-      <Text role="heading" variant="title" numberOfLines={1} className="flex-1 pl-2">
+      <Text role="heading" variant="title" numberOfLines={1} className="mr-auto shrink pl-2">
         {title}
       </Text>
       {children}

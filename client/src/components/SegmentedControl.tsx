@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1"
+            className="min-h-11 shrink grow p-1"
           >
             <View
               className={`grow items-center justify-center rounded-full border px-1 ${isSelected ? 'border-accentBorder bg-accent' : 'border-card bg-card'}`}
@@ -40,6 +40,7 @@ export function SegmentedControl<Value extends string>({
                 variant="smallStrong"
                 color={isSelected ? 'onAccent' : 'muted'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
               >
                 {option.label}

@@ -33,7 +33,7 @@ const EMPTY_STATES = {
   },
 };
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 16 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingHorizontal: 16, paddingTop: 16 } });
 
 function flattenPosts({ pages }: InfiniteData<Page<PostCardData>>) {
   return pages.flatMap((page) => page.items);

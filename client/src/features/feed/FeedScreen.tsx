@@ -31,13 +31,16 @@ function Feeds() {
 
   return (
     <>
-      <SegmentedControl
-        label="Feed"
-        options={SCOPE_OPTIONS}
-        value={selectedScope}
-        onChange={selectScope}
-        className="mx-4 my-3"
-      />
+      <TabHeader title="Feed">
+        <SegmentedControl
+          label="Feed"
+          options={SCOPE_OPTIONS}
+          value={selectedScope}
+          onChange={selectScope}
+          className="-my-px ml-3 flex-1"
+        />
+        <ActivityBell />
+      </TabHeader>
       <View className="flex-1">
         <FeedList scope="community" isSelected={selectedScope === 'community'} />
         {isFriendsListMounted && <FeedList scope="friends" isSelected={selectedScope === 'friends'} />}
@@ -52,9 +55,6 @@ export function FeedScreen() {
 
   return (
     <Screen>
-      <TabHeader title="Feed">
-        <ActivityBell />
-      </TabHeader>
       <Feeds key={queuedPostId} />
     </Screen>
   );

@@ -12,7 +12,7 @@ export function FeedStatusBanner({ query, onRetry }: { query: PagedQuery<unknown
     const message = query.data?.length
       ? 'Showing posts saved on this phone.'
       : 'Posts load when you reconnect.';
-    return <Banner icon={WifiOff} title="Offline" message={message} className="mx-4 mb-3" />;
+    return <Banner icon={WifiOff} title="Offline" message={message} isFullWidth />;
   }
   if (!query.isRefetchError || query.isFetching) return null;
   return (
@@ -21,7 +21,7 @@ export function FeedStatusBanner({ query, onRetry }: { query: PagedQuery<unknown
       title="Couldn't refresh"
       message={getErrorMessage(query.error)}
       action={{ label: 'Retry', onPress: onRetry }}
-      className="mx-4 mb-3"
+      isFullWidth
     />
   );
 }

@@ -16,8 +16,8 @@ function RouteInset({ route }: { route: string[] }) {
   return (
     <RouteThumbnail
       route={route}
-      strokeWidth={5}
-      className="absolute bottom-2 left-2 h-28 w-28 rounded-control border border-border bg-translucent p-1.5"
+      strokeWidth={4.5}
+      className="absolute bottom-2 left-2 h-[104px] w-[104px] rounded-control border border-border bg-translucent p-2"
     />
   );
 }
