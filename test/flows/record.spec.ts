@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { clickDialogButton, fillFields } from '../support/page-actions';
 import { test } from '../support/record-page';
 
 test.describe('during a ride', () => {
@@ -60,6 +61,17 @@ test.describe('during a ride', () => {
   test('pausing stops the background task', async ({ record, phone }) => {
     await record.pauseRide();
     await expect.poll(async () => (await phone.getState()).isBackgroundTaskRunning).toBe(false);
+  });
+
+  test('riding on while paused warns until the ride is resumed', async ({ record, phone, page }) => {
+    const warning = page.getByText("This stretch isn't being recorded");
+    await record.pauseRide();
+    await phone.travel({ distanceM: 100 });
+    await expect(warning).toBeVisible();
+
+    await record.getButton('Resume').click();
+    await record.getButton('Pause').waitFor();
+    expect(await warning.count()).toBe(0);
   });
 
   for (const name of ['Pause', 'Finish']) {
@@ -126,6 +138,16 @@ test.describe('during a ride', () => {
 
     await expect(record.getButton('Pause')).toBeVisible();
   });
+});
+
+test('the bike picker adds a first bike and returns to Record with it', async ({ record, rider, page }) => {
+  await record.openAs(rider);
+  await record.getButton('Bike: No bike').click();
+  await clickDialogButton(page, 'Add bike');
+  await fillFields(page, { Make: 'Honda', Model: 'CB650R', Year: '2019' });
+  await record.getButton('Save').click();
+
+  await expect(record.getButton('Bike: Honda CB650R')).toBeVisible();
 });
 
 test.describe('with stored settings', () => {

@@ -43,6 +43,8 @@ test('a ride from Start to Ride Summary', async ({ page, record, rider, phone })
 
   await record.pauseRide();
   await captureScreen(page, 'record-paused');
+  await rideFor(8);
+  await captureScreen(page, 'record-paused-riding');
 
   await record.finishRide();
   await captureScreen(page, 'ride-summary');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
@@ -69,6 +70,11 @@ export function BikePickerSheet({ isOpen, selectedBikeId, onSelect, onClose }: B
     onClose();
   }
 
+  function addBike() {
+    onClose();
+    router.push('/bike-editor');
+  }
+
   return (
     <Sheet title="Choose a bike" isOpen={isOpen} onClose={onClose}>
       {isPending && (
@@ -96,7 +102,11 @@ export function BikePickerSheet({ isOpen, selectedBikeId, onSelect, onClose }: B
         />
       </View>
       {bikes?.length === 0 && (
-        <Banner className="mx-4 mt-2" message="Bikes that you add in the Garage tab appear here." />
+        <Banner
+          className="mx-4 mt-2"
+          message="Your garage is empty."
+          action={{ label: 'Add bike', onPress: addBike }}
+        />
       )}
       {!bikes && error && (
         <Banner

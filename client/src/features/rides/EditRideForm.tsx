@@ -47,6 +47,7 @@ export function EditRideForm({ ride }: { ride: RideListItem }) {
           control={form.control}
           name="note"
           label="Note"
+          placeholder="Surface, weather, good stops"
           hint="Only you can see this."
           multiline
           characterLimit={LIMITS.rideNoteLength}

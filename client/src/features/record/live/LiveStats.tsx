@@ -4,7 +4,7 @@ import { Stat } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { formatDistance, formatSpeed, formatStopwatch, joinMeasurement } from '../../../format/measurements';
 import { useUnits } from '../../settings/settings-store';
-import { useRecorderState } from '../recorder-context';
+import { useRecorderState, useRideState } from '../recorder-context';
 import { useElapsedSeconds } from '../use-elapsed-seconds';
 
 const MAX_SPEED_FONT_SIZE = 136;
@@ -32,6 +32,8 @@ export function SpeedStat({ isCompact = false, className }: { isCompact?: boolea
   const units = useUnits();
   const speed = useRecorderState(useShallow((state) => formatSpeed(state.speedMps, units)));
   const isKnown = useRecorderState((state) => state.speedMps !== null);
+  // Muted, so that a paused ride does not look like a recording one at a glance.
+  const color = useRideState() === 'paused' ? 'muted' : 'text';
   // The largest size at which three digits fit beside the other figures.
   const regularFontSize = Math.min(MAX_SPEED_FONT_SIZE, Math.floor(useWindowDimensions().width / 3));
   const fontSize = isCompact ? COMPACT_SPEED_FONT_SIZE : regularFontSize;
@@ -39,7 +41,7 @@ export function SpeedStat({ isCompact = false, className }: { isCompact?: boolea
   return (
     <View accessible role="group" aria-label={`Speed: ${joinMeasurement(speed)}`} className={className}>
       {isKnown ? (
-        <Text variant="numericHuge" style={{ fontSize, lineHeight: fontSize }}>
+        <Text variant="numericHuge" color={color} style={{ fontSize, lineHeight: fontSize }}>
           {speed.value}
         </Text>
       ) : (

@@ -9,7 +9,7 @@ import { RideStatePill } from './StatusPills';
 function RegularStats() {
   return (
     <View className="flex-row items-center">
-      <SpeedStat className="flex-1 items-center" />
+      <SpeedStat className="-mt-4 flex-1 items-center" />
       <View className="w-[44%] gap-2 border-l border-border pl-4">
         <DistanceStat isLarge />
         <ElapsedTimeStat isLarge />

@@ -11,13 +11,12 @@ import { useRecorder, useRecorderState, useRideState } from '../recorder-context
 import { useExclusiveAction } from '../use-exclusive-action';
 import { useRideActions } from '../use-ride-actions';
 import { RideControl } from './RideControl';
-
-const HOLD_THRESHOLD_MPS = 15 / 3.6;
+import { RIDING_SPEED_MPS } from './riding-speed';
 
 /** Keeps its last value while the speed is unknown, so the controls stay guarded in a tunnel. */
 function useIsAboveHoldThreshold(): boolean {
   const isAbove = useRecorderState(({ speedMps }) =>
-    speedMps === null ? null : speedMps > HOLD_THRESHOLD_MPS,
+    speedMps === null ? null : speedMps > RIDING_SPEED_MPS,
   );
   const [wasAbove, setWasAbove] = useState(false);
   if (isAbove !== null && isAbove !== wasAbove) setWasAbove(isAbove);

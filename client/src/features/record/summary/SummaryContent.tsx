@@ -48,6 +48,7 @@ export function SummaryContent({ ride, draft }: { ride: FinishedRide; draft: Sum
           control={control}
           name="note"
           label="Note"
+          placeholder="Surface, weather, good stops"
           hint="Only you can see this."
           characterLimit={LIMITS.rideNoteLength}
           multiline
