@@ -45,7 +45,8 @@ export function Button({
   className = '',
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { containerClass, color } = VARIANTS[variant];
+  const { containerClass } = VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
+  const color = isDisabled ? 'muted' : VARIANTS[variant].color;
 
   return (
     <Touchable
@@ -56,7 +57,7 @@ export function Button({
         playHaptic('tap');
         onPress();
       }}
-      className={`flex-row items-center justify-center gap-2 border py-2 ${SIZE_CLASSES[size]} ${containerClass} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 border py-2 ${SIZE_CLASSES[size]} ${containerClass} ${isDisabled ? 'opacity-70' : ''} ${className}`}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />

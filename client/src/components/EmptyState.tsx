@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       <Text role="heading" variant="heading" className="mt-3 text-center">
         {title}
       </Text>
-      <Text color="muted" className="max-w-xs text-center">
+      <Text color="muted" className="max-w-72 text-center">
         {message}
       </Text>
       {action && <Button {...action} className="mt-4" />}

@@ -57,7 +57,7 @@ export function ActivityScreen() {
           paddingTop: LIST_PADDING,
           paddingBottom: LIST_PADDING + bottom,
         }}
-        skeleton={<RiderRowSkeletons />}
+        skeleton={<RiderRowSkeletons hasButton={false} />}
         emptyState={
           <EmptyState
             icon={Bell}

@@ -48,7 +48,8 @@ export function WelcomeIllustration() {
       <View className="absolute inset-0">
         <MountainRoad />
       </View>
-      <View className="absolute inset-x-0 bottom-0 h-1/4">
+      {/* It overlaps the edge, where pixel rounding would leave a line of the road. */}
+      <View className="absolute inset-x-0 -bottom-0.5 h-1/4">
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id="welcomeFade" x1="0" y1="0" x2="0" y2="1">

@@ -28,6 +28,22 @@ function BadgeDetailRow({ badge }: { badge: BadgeStatus }) {
   );
 }
 
+function BadgeTile({ badge }: { badge: BadgeStatus }) {
+  return (
+    <View className="items-center gap-1 pb-3 pt-2">
+      <BadgeMark badge={badge} size={50} />
+      <Text
+        variant="captionStrong"
+        color={badge.isEarned ? 'text' : 'muted'}
+        maxFontSizeMultiplier={1.2}
+        className="text-center"
+      >
+        {badge.name}
+      </Text>
+    </View>
+  );
+}
+
 /** A row of badges that opens their rules and progress in a sheet. */
 export function BadgePanel({ badges }: { badges: BadgeStatus[] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -43,23 +59,15 @@ export function BadgePanel({ badges }: { badges: BadgeStatus[] }) {
           {badges.filter((badge) => badge.isEarned).length} of {BADGES.length}
         </Text>
       </View>
-      <View className="flex-row px-1">
+      <View className="flex-row">
         {badges.map((badge) => (
           <Touchable
             key={badge.code}
             aria-label={`${badge.name}: ${badge.statusText}`}
             onPress={() => setIsSheetOpen(true)}
-            className="w-1/5 items-center gap-1 pb-3 pt-2"
+            className="flex-1"
           >
-            <BadgeMark badge={badge} size={50} />
-            <Text
-              variant="captionStrong"
-              color={badge.isEarned ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.2}
-              className="text-center"
-            >
-              {badge.name}
-            </Text>
+            {badges.length === 1 ? <BadgeDetailRow badge={badge} /> : <BadgeTile badge={badge} />}
           </Touchable>
         ))}
       </View>

@@ -14,7 +14,7 @@ export function ProfileIdentity({ rider }: { rider: Account | Profile }) {
   return (
     <View className="gap-2">
       <ProfileAvatar rider={rider} />
-      <View>
+      <View className="gap-1">
         <Text role="heading" variant="title" className="text-center">
           {rider.displayName}
         </Text>

@@ -53,7 +53,7 @@ export function RiderRow({ rider, description, onPress, children }: RiderRowProp
   );
 }
 
-export function RiderRowSkeletons() {
+export function RiderRowSkeletons({ hasButton = true }: { hasButton?: boolean }) {
   return (
     <SkeletonGroup className="px-4">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
@@ -63,7 +63,7 @@ export function RiderRowSkeletons() {
             <Skeleton className="h-4 w-3/4 rounded-small" />
             <Skeleton className="h-3 w-1/2 rounded-small" />
           </View>
-          <Skeleton className="h-11 w-24 rounded-full" />
+          {hasButton && <Skeleton className="h-11 w-24 rounded-full" />}
         </View>
       ))}
     </SkeletonGroup>
