@@ -1,20 +1,28 @@
+import { wrapDegrees } from '../../geo/bearing';
 import type { Coordinate } from '../../geo/coordinate';
-import { interpolateCoordinate } from '../../geo/resample';
-import { getDistanceM, type Sample } from '../sample';
+import { createLocalProjection } from '../../geo/local-plane';
+import type { Sample } from '../sample';
 
 /** Limits how far the kept points can lag behind a walk. */
 const MAX_NOISE_M = 5.5;
+const SMOOTHING_MS_PER_NOISE_M = 2500;
 
 /** The shorter leg of each turn of more than 90 degrees, largest first. */
 export function listReversalsM(samples: readonly Sample[]): number[] {
-  const reversalsM = samples.flatMap((middle, index) => {
-    const before = samples[index - 1];
-    const after = samples[index + 1];
-    if (!before || !after) return [];
-    const outM = getDistanceM(before, middle);
-    const backM = getDistanceM(middle, after);
-    return getDistanceM(before, after) < Math.hypot(outM, backM) ? Math.min(outM, backM) : [];
-  });
+  const [first] = samples;
+  if (!first) return [];
+  const project = createLocalProjection(first);
+  const reversalsM: number[] = [];
+  let previous = { x: 0, y: 0 };
+  let out = previous;
+  for (const sample of samples) {
+    const point = project(sample);
+    const back = { x: point.x - previous.x, y: point.y - previous.y };
+    if (out.x * back.x + out.y * back.y < 0)
+      reversalsM.push(Math.min(Math.hypot(out.x, out.y), Math.hypot(back.x, back.y)));
+    previous = point;
+    out = back;
+  }
   return reversalsM.sort((a, b) => b - a);
 }
 
@@ -23,16 +31,26 @@ export function estimateNoiseM(samples: readonly Sample[]): number {
   return Math.min(listReversalsM(samples)[1] ?? 0, MAX_NOISE_M);
 }
 
-/** The mean position of the samples within `windowSeconds` of `center`. */
-export function computeMeanPosition(
-  samples: readonly Sample[],
-  center: Sample,
-  windowSeconds: number,
-): Coordinate {
-  return samples
-    .filter(({ timeMs }) => Math.abs(timeMs - center.timeMs) <= windowSeconds * 1000)
-    .reduce<Coordinate>(
-      (mean, sample, index) => interpolateCoordinate(mean, sample, 1 / (index + 1)),
-      center,
-    );
+/** A moving average of the positions, over a longer time the noisier they are. */
+export function smoothPositions(samples: readonly Sample[]): readonly Coordinate[] {
+  const sideMs = estimateNoiseM(samples) * SMOOTHING_MS_PER_NOISE_M;
+  if (sideMs === 0) return samples;
+
+  // Longitudes are summed as offsets, which keeps the mean right at the antimeridian.
+  const originLng = samples[0]?.lng ?? 0;
+  const window = { start: 0, end: 0, latSum: 0, lngSum: 0 };
+  return samples.map(({ timeMs }) => {
+    for (let next = samples[window.end]; next && next.timeMs <= timeMs + sideMs; next = samples[window.end]) {
+      window.latSum += next.lat;
+      window.lngSum += wrapDegrees(next.lng - originLng);
+      window.end += 1;
+    }
+    for (let old = samples[window.start]; old && old.timeMs < timeMs - sideMs; old = samples[window.start]) {
+      window.latSum -= old.lat;
+      window.lngSum -= wrapDegrees(old.lng - originLng);
+      window.start += 1;
+    }
+    const count = window.end - window.start;
+    return { lat: window.latSum / count, lng: wrapDegrees(originLng + window.lngSum / count) };
+  });
 }

@@ -1,7 +1,7 @@
 import type { Coordinate } from '../../geo/coordinate';
 import { computeDistanceM } from '../../geo/distance';
 import { getDistanceM, getSpeedMps, isReportedStopped, type Sample } from '../sample';
-import { computeMeanPosition, estimateNoiseM, listReversalsM } from './position-noise';
+import { estimateNoiseM, listReversalsM, smoothPositions } from './position-noise';
 
 const MIN_DRIFT_RADIUS_M = 20;
 const DRIFT_RADIUS_PER_ACCURACY = 3;
@@ -20,7 +20,6 @@ const NOISY_ERROR_FACTOR = 2;
 const MAX_NOISY_STEP_COUNT = 3;
 /** Noise at its ends makes a shorter step more than a few percent too long. */
 const MIN_STEP_TO_NOISE_RATIO = 10;
-const SMOOTHING_SECONDS_PER_NOISE_M = 2.5;
 
 // In drift radii.
 const MIN_NET_MOVEMENT = 0.6;
@@ -38,6 +37,8 @@ export class SlowStretch {
   /** Unlike `samples`, these outlast a long stop. */
   private readonly firstSamples: Sample[] = [];
   private newest: Sample;
+  /** Cached until the next sample. */
+  private departure: Sample | undefined;
   private largestJumpM = 0;
   private isConfirmedByDevice = true;
 
@@ -53,12 +54,14 @@ export class SlowStretch {
     if (this.samples.push(sample) > MAX_SAMPLE_COUNT) this.samples.shift();
     if (this.firstSamples.length < MAX_SAMPLE_COUNT) this.firstSamples.push(sample);
     this.newest = sample;
+    this.departure = undefined;
   }
 
   /** True once the rider is outside the drift radius, having got there faster than drift would. */
   hasLeftAnchor(): boolean {
-    const radiusM = this.getDriftRadiusM();
     const distanceM = getDistanceM(this.anchor, this.newest);
+    if (distanceM < MIN_DRIFT_RADIUS_M) return false;
+    const radiusM = this.getDriftRadiusM();
     if (distanceM < radiusM || distanceM < MIN_STEP_TO_NOISE_RATIO * estimateNoiseM(this.samples))
       return false;
     if (distanceM < NOISY_ERROR_FACTOR * this.getPositionErrorM() && this.isNoisy()) return false;
@@ -85,8 +88,8 @@ export class SlowStretch {
     const { samples } = this;
     const departure = this.findDeparture();
     const departureIndex = samples.indexOf(departure);
-    // One fast step alone is as likely to be noise.
-    const isRiding = ridingStepCount > (this.isNoisy() ? MAX_NOISY_STEP_COUNT : 1);
+    // One fast step alone is as likely to be noise, and so are a few among noisy positions.
+    const isRiding = ridingStepCount > MAX_NOISY_STEP_COUNT || (ridingStepCount > 1 && !this.isNoisy());
     const ridingIndex = samples.length - 1 - (isRiding ? ridingStepCount : 0);
     const corner = this.findCorner(departure, samples.slice(departureIndex + 1));
     return samples.filter((sample, index) => {
@@ -129,15 +132,15 @@ export class SlowStretch {
     getScore: (position: Coordinate, sample: Sample) => number,
     minScore: number,
   ): Sample | undefined {
-    const windowSeconds = estimateNoiseM(candidates) * SMOOTHING_SECONDS_PER_NOISE_M;
+    const positions = smoothPositions(candidates);
     let best: Sample | undefined;
     let bestScore = minScore;
-    for (const sample of candidates) {
-      const score = getScore(computeMeanPosition(candidates, sample, windowSeconds), sample);
-      if (score <= bestScore) continue;
+    candidates.forEach((sample, index) => {
+      const score = getScore(positions[index] ?? sample, sample);
+      if (score <= bestScore) return;
       best = sample;
       bestScore = score;
-    }
+    });
     return best;
   }
 
@@ -146,7 +149,8 @@ export class SlowStretch {
     const getMovementM = (position: Coordinate, sample: Sample) =>
       computeDistanceM(position, this.newest) - computeDriftM(sample, this.newest);
     const minMovementM = getMovementM(this.anchor, this.anchor) + this.getMinDetourM();
-    return this.findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
+    this.departure ??= this.findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
+    return this.departure;
   }
 
   private findCorner(departure: Sample, candidates: readonly Sample[]): Sample | undefined {
