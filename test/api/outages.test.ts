@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '@bendline/server/start-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startSharedBackend } from '../support/shared-backend';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { createTestApi } from '../support/test-api';
@@ -46,6 +46,21 @@ describe('database outage', () => {
 
     expect(new Set(statuses)).toEqual(new Set([200, 503]));
     expect((await api.getAccount()).rideCount).toBe(30);
+  });
+
+  test('a connection that goes silent gives a 503 and is replaced', async () => {
+    const { proxy, api } = await startProxiedServer('DATABASE_URL');
+    await api.getAccount();
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+    onTestFinished(() => void vi.useRealTimers());
+
+    const queryDiscarded = proxy.silenceOpenConnections();
+    const response = api.sendRequest('getAccount');
+    await queryDiscarded;
+    vi.advanceTimersByTime(30_000);
+
+    expect((await response).status).toBe(503);
+    expect((await api.sendRequest('getAccount')).status).toBe(200);
   });
 });
 

@@ -25,6 +25,11 @@ export async function startTcpProxy(targetUrl: string) {
     for (const client of clients) client.destroy();
   }
 
+  /** Discards what the open connections send, without closing them. Resolves at the first discarded bytes. */
+  function silenceOpenConnections() {
+    return Promise.race([...clients].map((client) => once(client.unpipe().resume(), 'data')));
+  }
+
   function endOutage() {
     isAvailable = true;
   }
@@ -33,5 +38,5 @@ export async function startTcpProxy(targetUrl: string) {
     startOutage();
     server.close();
   });
-  return { url: url.href, startOutage, endOutage };
+  return { url: url.href, startOutage, silenceOpenConnections, endOutage };
 }

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 const DEADLOCK_SQLSTATE = '40P01';
 const FOREIGN_KEY_SQLSTATE = '23503';
 const MAX_TRANSACTION_ATTEMPTS = 5;
+const QUERY_TIMEOUT_MS = 30_000;
 // Connection exception, authorization, missing database, insufficient resources, operator intervention.
 const OUTAGE_SQLSTATE = /^(08|28|3D|53|55000|57)/;
 
@@ -57,9 +58,14 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
     connectionString,
     // Also bounds the wait for a free connection during a burst.
     connectionTimeoutMillis: 10_000,
-    query_timeout: 30_000,
+    // The first ends the wait for a silent server. The second ends the abandoned statement in PostgreSQL.
+    query_timeout: QUERY_TIMEOUT_MS,
+    statement_timeout: QUERY_TIMEOUT_MS,
     // A new connection must prepare each statement again, so idle ones stay open.
     idleTimeoutMillis: 0,
+    // Keeps a firewall from dropping an idle connection, and finds one whose server has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     // Releases the row locks of a server that lost its network in the middle of a transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
