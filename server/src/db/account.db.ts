@@ -17,10 +17,6 @@ export async function findAccount(db: Queryable, userId: string) {
   return account;
 }
 
-export async function hasAccount(db: Queryable, userId: string): Promise<boolean> {
-  return (await db.query('SELECT FROM users WHERE id = $1', [userId])).length > 0;
-}
-
 export async function findAccountId(db: Queryable, email: string): Promise<string | undefined> {
   const [user] = await db.query<{ id: string }>('SELECT id FROM users WHERE email = $1', [email]);
   return user?.id;

@@ -40,14 +40,22 @@ export async function deleteExpiredSignInCodes(db: Queryable) {
 }
 
 /** Creates the user on first sign-in. The no-op update locks the row against a concurrent suspension. */
-export async function insertSession(db: Queryable, email: string, tokenHash: Buffer) {
+export async function insertSession(
+  db: Queryable,
+  email: string,
+  tokenHash: Buffer,
+  statusTokenHash: Buffer,
+) {
   await db.query(
     `WITH account AS (
        INSERT INTO users (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET created_at = users.created_at
        RETURNING id, suspended_at
+     ), session AS (
+       INSERT INTO sessions (token_hash, user_id) SELECT $2, id FROM account WHERE suspended_at IS NULL
+       RETURNING user_id
      )
-     INSERT INTO sessions (token_hash, user_id) SELECT $2, id FROM account WHERE suspended_at IS NULL`,
-    [email, tokenHash],
+     INSERT INTO status_tokens (token_hash, user_id) SELECT $3, user_id FROM session`,
+    [email, tokenHash, statusTokenHash],
   );
 }
 
@@ -64,11 +72,10 @@ export async function deleteSession(db: Queryable, tokenHash: Buffer) {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
 
-/** The time of the first migration, which tells databases apart and survives a dump and restore. */
-export async function getDatabaseId(db: Queryable): Promise<string> {
-  const [migration] = await db.query<{ time: string }>(
-    "SELECT to_char(run_on, 'YYYYMMDDHH24MISSUS') AS time FROM migrations ORDER BY id LIMIT 1",
+export async function findAccountStatus(db: Queryable, statusTokenHash: Buffer) {
+  const [status] = await db.query<{ isDeleted: boolean }>(
+    'SELECT user_id IS NULL AS "isDeleted" FROM status_tokens WHERE token_hash = $1',
+    [statusTokenHash],
   );
-  if (!migration) throw new Error('The migrations table is empty');
-  return migration.time;
+  return status;
 }

@@ -2,12 +2,8 @@ import type { Request } from 'express';
 import { createUnauthorizedError } from '../api-error';
 import { hashText } from '../services/auth.service';
 
-export function readToken(request: Request): string {
+export function readTokenHash(request: Request): Buffer {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw createUnauthorizedError();
-  return token;
-}
-
-export function readTokenHash(request: Request): Buffer {
-  return hashText(readToken(request));
+  return hashText(token);
 }

@@ -1,6 +1,5 @@
 import { endpoints } from '@bendline/core/api/endpoints';
-import { readToken } from '../middleware/bearer-token';
-import { getAccountStatus } from '../services/account-status.service';
+import { readTokenHash } from '../middleware/bearer-token';
 import * as authService from '../services/auth.service';
 import { consumeCode, sendCode } from '../services/sign-in-code.service';
 import { definePublicRoute, defineRoute, type Route } from './route';
@@ -8,8 +7,8 @@ import { definePublicRoute, defineRoute, type Route } from './route';
 /** Authenticated by a status token, so it needs no session. */
 const accountStatusRoute: Route = {
   endpoint: endpoints.getAccountStatus,
-  async handleRequest({ database }, request, response) {
-    response.json(await getAccountStatus(database, readToken(request)));
+  async handleRequest(parts, request, response) {
+    response.json(await authService.getAccountStatus(parts, readTokenHash(request)));
   },
 };
 

@@ -3,20 +3,23 @@ import type { SignInResult } from '@bendline/core/schemas/auth';
 import { ApiError, createUnauthorizedError } from '../api-error';
 import * as authDb from '../db/auth.db';
 import type { ServerParts } from '../server-parts';
-import { createStatusToken } from './account-status.service';
 
 export function hashText(text: string): Buffer {
   return hash('sha256', text, 'buffer');
 }
 
+function createToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
 export async function createSession({ database }: ServerParts, email: string): Promise<SignInResult> {
-  const token = randomBytes(32).toString('base64url');
+  const token = createToken();
+  const statusToken = createToken();
   const tokenHash = hashText(token);
-  await authDb.insertSession(database, email, tokenHash);
+  await authDb.insertSession(database, email, tokenHash, hashText(statusToken));
   const session = await authDb.findSession(database, tokenHash);
   if (!session)
     throw new ApiError(403, 'suspended', 'This account is suspended for breaking the community rules.');
-  const statusToken = await createStatusToken(database, session.userId);
   return { token, statusToken, isNew: !session.hasProfile, userId: session.userId };
 }
 
@@ -28,4 +31,10 @@ export async function requireSession({ database }: ServerParts, tokenHash: Buffe
 
 export async function deleteSession({ database }: ServerParts, tokenHash: Buffer) {
   await authDb.deleteSession(database, tokenHash);
+}
+
+export async function getAccountStatus({ database }: ServerParts, statusTokenHash: Buffer) {
+  const status = await authDb.findAccountStatus(database, statusTokenHash);
+  if (!status) throw createUnauthorizedError();
+  return status;
 }

@@ -11,7 +11,10 @@ export interface PendingCleanup {
   token: string;
 }
 
-const isSameCleanup = (a: PendingCleanup, b: PendingCleanup) => a.kind === b.kind && a.token === b.token;
+/** Each token needs its own revocation, but one status token is enough for an account. */
+function isSameCleanup(a: PendingCleanup, b: PendingCleanup): boolean {
+  return a.kind === b.kind && (a.kind === 'revokeToken' ? a.token === b.token : a.userId === b.userId);
+}
 
 /** An ordered list in the secret store, because its entries hold tokens. */
 export function createPendingCleanups(secrets: SecretStore) {
@@ -21,20 +24,21 @@ export function createPendingCleanups(secrets: SecretStore) {
     return JSON.parse((await secrets.getSecret(SECRET_KEY)) ?? '[]') as PendingCleanup[];
   }
 
+  async function listOtherCleanups(cleanup: PendingCleanup) {
+    return (await listCleanups()).filter((other) => !isSameCleanup(other, cleanup));
+  }
+
   return {
     listCleanups,
 
     addCleanup: (cleanup: PendingCleanup) =>
       mutex.runExclusive(async () => {
-        const cleanups = await listCleanups();
-        if (cleanups.some((other) => isSameCleanup(other, cleanup))) return;
-        await secrets.setSecret(SECRET_KEY, JSON.stringify([...cleanups, cleanup]));
+        await secrets.setSecret(SECRET_KEY, JSON.stringify([...(await listOtherCleanups(cleanup)), cleanup]));
       }),
 
     removeCleanup: (cleanup: PendingCleanup) =>
       mutex.runExclusive(async () => {
-        const others = (await listCleanups()).filter((other) => !isSameCleanup(other, cleanup));
-        await secrets.setSecret(SECRET_KEY, JSON.stringify(others));
+        await secrets.setSecret(SECRET_KEY, JSON.stringify(await listOtherCleanups(cleanup)));
       }),
   };
 }

@@ -71,6 +71,15 @@ test('an account that is deleted long after its session ended loses its local da
   expect(deleteLocalData.mock.calls).toEqual([['ada']]);
 });
 
+test('an account that signed out twice is checked once, with its latest status token', async () => {
+  const { state, cleanup, deleteLocalData, relaunchOnline } = setUpCleanup('online');
+  await cleanup.watchForDeletion({ ...SESSION, statusToken: 'earlier' });
+  await cleanup.watchForDeletion(SESSION);
+  state.isDeleted = true;
+  await relaunchOnline();
+  expect([state.requestCount, deleteLocalData.mock.calls]).toEqual([1, [['ada']]]);
+});
+
 test('an account that has signed in again is not checked', async () => {
   const { state, cleanup, relaunchOnline } = setUpCleanup('online');
   await cleanup.watchForDeletion(SESSION);
