@@ -20,7 +20,7 @@ const records = { rides: [], posts: [], comments: [] };
 const segments = [createGridLine([0, 0], [5000, 0])];
 
 const pickRecord = (list) =>
-  pickItem(list.slice(-RECENT_RECORD_COUNT)) ?? { id: randomUUID(), owner: riders[0] };
+  list.length > 0 ? pickItem(list.slice(-RECENT_RECORD_COUNT)) : { id: randomUUID(), owner: riders[0] };
 
 function addRecord(list, owner) {
   list.push({ id: randomUUID(), owner });
