@@ -12,5 +12,5 @@ export type BoundingBox = [west: number, south: number, east: number, north: num
 
 /** False for NaN too. */
 export function isValidCoordinate({ lat, lng }: Coordinate): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  return lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180;
 }

@@ -1,7 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../../geo/distance';
-import { getSpeedMps, type Sample } from '../sample';
+import { METERS_PER_DEGREE } from '../../geo/local-plane';
+import type { Sample } from '../sample';
 
 const MIN_RIDING_SPEED_MPS = 2.5;
+const MIN_RIDING_DEGREES_PER_MS = MIN_RIDING_SPEED_MPS / 1000 / METERS_PER_DEGREE;
 
 /** Returns a function that counts consecutive steps at riding speed, each turning less than 90 degrees. */
 export function createRidingStepCounter(): (sample: Sample) => number {
@@ -16,7 +18,8 @@ export function createRidingStepCounter(): (sample: Sample) => number {
       const north = sample.lat - previous.lat;
       const east = (sample.lng - previous.lng) * Math.cos(sample.lat * RADIANS_PER_DEGREE);
       const isOnward = north * previousNorth + east * previousEast > 0;
-      if (getSpeedMps(previous, sample) < MIN_RIDING_SPEED_MPS) stepCount = 0;
+      const minStepDeg = MIN_RIDING_DEGREES_PER_MS * (sample.timeMs - previous.timeMs);
+      if (north * north + east * east < minStepDeg * minStepDeg) stepCount = 0;
       else stepCount = isOnward ? stepCount + 1 : 1;
       previousNorth = north;
       previousEast = east;
