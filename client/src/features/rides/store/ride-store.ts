@@ -38,7 +38,7 @@ export function createRideStore(storage: RideStorage) {
   return {
     watchChanges: storage.watchChanges,
 
-    /** Takes ownership of the photo files. If `ride.id` is stored, adds its text and photos and resolves to false. */
+    /** Takes ownership of the photo files. Resolves to false, and changes nothing, if `ride.id` is already stored. */
     saveRide: (accountId: string, ride: FinishedRide) =>
       writeRide(ride.id, (db) => writes.saveRide(db, accountId, ride)),
 

@@ -8,7 +8,7 @@ import type { Queryable } from '../../../db/local-database';
 import { deleteJobsForTarget, insertJob, listRideJobs, updatePostJob } from '../../sync/upload-jobs-db';
 import type { FinishedRide, LocalPhoto } from '../finished-ride';
 import { registerFile } from './photo-files';
-import { deletePhotoRow, listPhotos, upsertPhoto } from './ride-photos-db';
+import { deletePhotoRow, upsertPhoto } from './ride-photos-db';
 import { insertTrack } from './ride-tracks-db';
 import { deleteRideRows, findRide, upsertRide, type RideKey } from './rides-db';
 
@@ -40,20 +40,10 @@ async function queuePhoto(db: Queryable, key: RideKey, photo: LocalPhoto) {
   await insertJob(db, key, { kind: 'createPhoto', targetId: photo.id });
 }
 
-/** Ride Summary reopens after a crash during a save, and the rider may add to it before saving again. */
-async function applyRepeatedSave(db: Queryable, key: RideKey, { title, note, photos }: FinishedRide) {
-  await updateRide(db, key, { title, note });
-  const storedPhotoIds = (await listPhotos(db, key)).map(({ id }) => id);
-  for (const photo of photos) if (!storedPhotoIds.includes(photo.id)) await addPhoto(db, key, photo);
-}
-
 export async function saveRide(db: Queryable, accountId: string, ride: FinishedRide): Promise<boolean> {
   const key = { accountId, rideId: ride.id };
   for (const photo of ride.photos) await registerFile(db, photo.fileName);
-  if (await findRide(db, key)) {
-    await applyRepeatedSave(db, key, ride);
-    return false;
-  }
+  if (await findRide(db, key)) return false;
 
   await upsertRide(db, accountId, createListItem(accountId, ride));
   await insertTrack(db, key, encodeTrack(ride.segments, ride.startedAtMs));
