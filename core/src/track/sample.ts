@@ -26,7 +26,9 @@ export function getDistanceM(from: Sample, to: Sample): number {
 }
 
 export function getSpeedMps(from: Sample, to: Sample): number {
-  return (getDistanceM(from, to) * 1000) / (to.timeMs - from.timeMs);
+  // Repeats getDistanceM, because this runs several times for each fix and a call is costly without a JIT.
+  const distanceM = to.index === from.index + 1 ? to.stepM : computeDistanceM(from, to);
+  return (distanceM * 1000) / (to.timeMs - from.timeMs);
 }
 
 export function isReportedStopped({ reportedSpeedMps }: Sample): boolean {
