@@ -30,7 +30,7 @@ function BadgeDetailRow({ badge }: { badge: BadgeStatus }) {
 
 function BadgeTile({ badge }: { badge: BadgeStatus }) {
   return (
-    <View className="items-center gap-1 pb-3 pt-2">
+    <View className="items-center gap-1 px-0.5 pb-3 pt-2">
       <BadgeMark badge={badge} size={50} />
       <Text
         variant="captionStrong"
