@@ -1,6 +1,6 @@
 import { computeDestination } from '@bendline/core/geo/bearing';
 import type { Coordinate } from '@bendline/core/geo/coordinate';
-import { createRandom as createSeededRandom } from '../../dev/region/random';
+import { createRandom } from '../../dev/region/random';
 
 export interface RoadPiece {
   lengthM: number;
@@ -8,11 +8,6 @@ export interface RoadPiece {
 }
 
 export const ROAD_ORIGIN: Coordinate = { lat: 46.5, lng: 11.8 };
-
-/** Returns a seeded generator of numbers in [0, 1). */
-export function createRandom(seed: number): () => number {
-  return createSeededRandom(seed).nextFloat;
-}
 
 export const createStraight = (lengthM: number): RoadPiece => ({ lengthM, turnDeg: 0 });
 
@@ -40,7 +35,7 @@ export function buildRoad(pieces: RoadPiece[], origin = ROAD_ORIGIN, initialBear
 
 /** `bendCount` bends of 50 to 170 degrees and 25 to 200 m radius, in random directions, between straights. */
 export function createWindingPieces(bendCount: number, seed: number): RoadPiece[] {
-  const random = createRandom(seed);
+  const random = createRandom(seed).nextFloat;
   const bends = Array.from({ length: bendCount }, () => [
     createArc(25 + random() * 175, (50 + random() * 120) * (random() < 0.5 ? -1 : 1)),
     createStraight(120 + random() * 300),
@@ -50,7 +45,7 @@ export function createWindingPieces(bendCount: number, seed: number): RoadPiece[
 
 /** Every `spacingM`-th point and the last, moved by Gaussian noise of `noiseM` on each axis. */
 export function sampleRoad(road: Coordinate[], spacingM: number, noiseM = 0, seed = 1): Coordinate[] {
-  const random = createRandom(seed);
+  const random = createRandom(seed).nextFloat;
   return road
     .filter((_, index) => index % spacingM === 0 || index === road.length - 1)
     .map((point) =>
