@@ -6,6 +6,7 @@ import {
   setUpRide,
 } from '../../../../../test/support/recorder-fixture';
 import { START_TIME_MS } from '../../../../../test/support/test-fixes';
+import { saveRide } from '../../rides/store/ride-writes';
 
 const HEADLESS = { accountId: null, isInForeground: false };
 
@@ -19,6 +20,14 @@ async function crashAndRelaunch(seconds: number, options = {}) {
 test('a ride whose background task kept running carries on without asking', async () => {
   const { getState } = await crashAndRelaunch(2);
   expect(getState().ride).toMatchObject({ status: { state: 'recording' }, needsRecovery: false });
+});
+
+test('a ride that was saved just before a crash does not reopen', async () => {
+  const { device, recorder } = await setUpRide();
+  await recorder.finishRide();
+  await saveRide(device.database, 'ada', await recorder.loadFinishedRide());
+  const { getState } = await relaunchApp(device);
+  expect(getState().ride).toBeNull();
 });
 
 test('an interrupted ride is paused and offered for recovery', async () => {

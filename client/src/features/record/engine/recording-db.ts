@@ -43,6 +43,13 @@ export async function deleteRecording(database: Queryable, accountId: string) {
   await database.query('DELETE FROM recordings WHERE account_id = ?', [accountId]);
 }
 
+/** Removes what a crash between saving a ride and completing its recording left behind. */
+export async function deleteSavedRecordings(database: Queryable) {
+  await database.query(
+    'DELETE FROM recordings WHERE EXISTS (SELECT 1 FROM rides WHERE account_id = recordings.account_id AND id = recordings.id)',
+  );
+}
+
 export async function insertJournalPage(database: Queryable, recordingId: string, entries: JournalEntry[]) {
   await database.query(
     `INSERT INTO recording_fixes

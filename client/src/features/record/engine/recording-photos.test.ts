@@ -95,7 +95,7 @@ test('discarding a ride deletes its photo files', async () => {
   expect(device.fileNames.size).toBe(0);
 });
 
-// Discard follows a save if the app crashed between saving the ride and completing it.
+// Discard follows a save if completing the ride failed.
 test.each(['completeRide', 'discardRide'] as const)('%s keeps the files of a saved ride', async (action) => {
   const { device, recorder } = await setUpRide();
   await recorder.addLibraryPhotos([IMAGE]);

@@ -1,6 +1,11 @@
 import type { RecorderDependencies } from './recorder-types';
 import { Recording } from './recording';
-import { deleteRecording, selectRecordings, type RecordingDetails } from './recording-db';
+import {
+  deleteRecording,
+  deleteSavedRecordings,
+  selectRecordings,
+  type RecordingDetails,
+} from './recording-db';
 
 /** The unsaved rides on this phone: at most one per account, and at most one of them recording. */
 export function createRecordingRepository({ database, crashReporter }: RecorderDependencies) {
@@ -17,6 +22,7 @@ export function createRecordingRepository({ database, crashReporter }: RecorderD
     /** Does nothing once it has succeeded. */
     async loadRecordings() {
       if (isLoaded) return;
+      await deleteSavedRecordings(database);
       const stored = await selectRecordings(database);
       recordings = await Promise.all(stored.map((details) => Recording.restore(database, details)));
       isLoaded = true;

@@ -61,7 +61,7 @@ export function useSummaryForm(ride: FinishedRide, draft: SummaryDraft | null) {
     if (isShort && !(await requestConfirmation(SHORT_RIDE_CONFIRMATION))) return;
     setPendingAction(action);
     try {
-      // In this order, a crash in between reopens the summary, and saving again changes nothing.
+      // In this order, a crash in between loses nothing.
       await rideStore.saveRide(viewerId, { ...ride, ...text });
       await recorder.completeRide();
       playHaptic('success');
