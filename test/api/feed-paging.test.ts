@@ -1,3 +1,4 @@
+import { findFeedPageJson } from '@bendline/server/db/feed.db';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readAllPages } from '../support/read-all-pages';
 import { startSharedBackend } from '../support/shared-backend';
@@ -65,6 +66,14 @@ describe.each(['community', 'friends'])('the %s feed', (scope) => {
     expect(await viewer.api.getFeed({ query: { scope } })).toEqual({ items: [], nextCursor: null });
   });
 
+  test('is not planned again for each request', async () => {
+    const [plans] = await database.runTransaction(async (transaction) => {
+      await findFeedPageJson(transaction, Buffer.alloc(32), scope);
+      return transaction.query('SELECT sum(custom_plans)::integer AS count FROM pg_prepared_statements');
+    });
+    expect(plans.count).toBe(0);
+  });
+
   test('has no second page for exactly 20 posts', async () => {
     await Promise.all([followAuthors(3), insertPosts({ postCount: 20, authorCount: 3 })]);
     const page = await viewer.api.getFeed({ query: { scope } });
@@ -93,6 +102,14 @@ describe('the friends feed equals a plain join', () => {
       followAuthors(authorCount),
       insertPosts({ postCount: 300, authorCount: authorCount + 5 }),
     ]);
+    expect(await readFeedIds('friends')).toEqual(await listExpectedIds('friends'));
+  });
+
+  test('for a viewer of 1,000 riders with fewer than a page of recent posts', async () => {
+    await followAuthors(1000);
+    await insertPosts({ postCount: 60, authorCount: 40, day: '2026-05-01' });
+    await insertPosts({ postCount: 1100, firstAuthor: 1001, authorCount: 200, day: '2026-05-02' });
+    await insertPosts({ postCount: 16, authorCount: 1000, day: '2026-05-03' });
     expect(await readFeedIds('friends')).toEqual(await listExpectedIds('friends'));
   });
 

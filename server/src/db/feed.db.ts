@@ -3,7 +3,7 @@ import type { FeedScope } from '@bendline/core/schemas/post';
 import type { Queryable } from './database';
 import { buildJsonSql, buildObjectTextSql } from './json-sql';
 import { buildTimeCursorSql, PAGE_ROW_LIMIT, parseTimeCursor } from './keyset';
-import { buildPostCardSql } from './post-card-sql';
+import { buildAuthoredPostsSql, buildPostCardSql, buildVisibleAuthorSql } from './post-card-sql';
 
 // docs/feeds.md explains these queries. $1 is the token hash, and ($2, $3) is the cursor.
 const VIEWER_ID = 'session.user_id';
@@ -13,63 +13,56 @@ const POST_KEY = 'author_id, created_at, id';
 const MIN_FOLLOWING_FOR_SCAN = 1000;
 
 const COMMUNITY_POSTS_SQL = `
-  SELECT * FROM visible_posts(${VIEWER_ID})
+  SELECT * FROM ${buildAuthoredPostsSql(VIEWER_ID)} AS post
   WHERE visibility = 'public' AND ${BEFORE_CURSOR}
   ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
 
-const HAS_VISIBLE_AUTHOR = `(SELECT true FROM visible_riders(${VIEWER_ID}) AS rider WHERE rider.id = author_id)`;
-
 // Reads at most one post per followed rider, so a scan that finds no full page at worst doubles the cost.
 const SCANNED_POSTS_SQL = `
-  SELECT ${POST_KEY} FROM (
+  SELECT * FROM (
     SELECT ${POST_KEY} FROM posts WHERE ${BEFORE_CURSOR} ${NEWEST_FIRST}
     LIMIT (
       SELECT CASE WHEN following_count >= ${MIN_FOLLOWING_FOR_SCAN} THEN following_count ELSE 0 END
       FROM users WHERE id = ${VIEWER_ID}
     )
   ) AS recent_post
-  WHERE (SELECT ${HAS_VISIBLE_AUTHOR} FROM follows WHERE follower_id = ${VIEWER_ID} AND followee_id = author_id)
+  WHERE (SELECT true FROM follows WHERE follower_id = ${VIEWER_ID} AND followee_id = author_id)
   ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
 
-// A page of N posts comes from the N followed riders whose latest posts are the newest.
 const LATEST_POSTS_SQL = `
-  SELECT * FROM (
-    SELECT post.* FROM follows, LATERAL (
-      SELECT ${POST_KEY} FROM posts
-      WHERE author_id = followee_id AND ${BEFORE_CURSOR} ${NEWEST_FIRST} LIMIT 1
-    ) AS post
-    WHERE follower_id = ${VIEWER_ID} ${NEWEST_FIRST}
-  ) AS latest_post
-  WHERE ${HAS_VISIBLE_AUTHOR}
-  ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
+  SELECT post.* FROM follows, LATERAL (
+    SELECT ${POST_KEY} FROM posts WHERE author_id = followee_id AND ${BEFORE_CURSOR} ${NEWEST_FIRST} LIMIT 1
+  ) AS post
+  WHERE follower_id = ${VIEWER_ID} AND id <> ALL (ARRAY(SELECT id FROM scanned_posts))
+  ${NEWEST_FIRST}`;
+
+// The page has no author outside this sample, and no post older than all of a full one.
+// PostgreSQL runs the second branch only if the first does not reach the limit.
+const SAMPLE_POSTS_SQL = `
+  WITH scanned_posts AS (${SCANNED_POSTS_SQL})
+  SELECT author_id, author_json, created_at
+  FROM (TABLE scanned_posts UNION ALL (${LATEST_POSTS_SQL})) AS post, ${buildVisibleAuthorSql(VIEWER_ID)}
+  LIMIT ${PAGE_ROW_LIMIT}`;
 
 const MERGED_POSTS_SQL = `
-  WITH latest_posts AS (${LATEST_POSTS_SQL}),
+  WITH sample_posts AS (${SAMPLE_POSTS_SQL}),
   oldest_needed AS (
-    SELECT CASE count(*) WHEN ${PAGE_ROW_LIMIT} THEN min(created_at) ELSE '-infinity' END FROM latest_posts
+    SELECT CASE count(*) WHEN ${PAGE_ROW_LIMIT} THEN min(created_at) ELSE '-infinity' END FROM sample_posts
   )
-  SELECT post.* FROM latest_posts, LATERAL (
+  SELECT post.*, author_json FROM (SELECT DISTINCT ON (author_id) * FROM sample_posts) AS author, LATERAL (
     SELECT ${POST_KEY} FROM posts
-    WHERE author_id = latest_posts.author_id AND ${BEFORE_CURSOR} AND created_at >= (TABLE oldest_needed)
+    WHERE author_id = author.author_id AND ${BEFORE_CURSOR} AND created_at >= (TABLE oldest_needed)
     ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}
   ) AS post
   ${NEWEST_FIRST} LIMIT ${PAGE_ROW_LIMIT}`;
 
 // Fetching by the whole key reuses the index pages that the merge has just read, unlike fetching by id.
 const FRIENDS_POSTS_SQL = `
-  WITH scanned_posts AS (${SCANNED_POSTS_SQL}),
-  is_scan_full AS (SELECT count(*) = ${PAGE_ROW_LIMIT} FROM scanned_posts),
-  page_posts AS (
-    SELECT * FROM scanned_posts WHERE (TABLE is_scan_full)
-    UNION ALL
-    SELECT * FROM (${MERGED_POSTS_SQL}) AS merged_posts WHERE NOT (TABLE is_scan_full)
-    ${NEWEST_FIRST}
-  )
-  SELECT post.* FROM page_posts, LATERAL (
-    SELECT * FROM visible_posts(${VIEWER_ID})
-    WHERE (${POST_KEY}) = (page_posts.author_id, page_posts.created_at, page_posts.id) LIMIT 1
+  SELECT post.*, author_json FROM (${MERGED_POSTS_SQL}) AS merged, LATERAL (
+    SELECT * FROM shared_posts(${VIEWER_ID})
+    WHERE (${POST_KEY}) = (merged.author_id, merged.created_at, merged.id) LIMIT 1
   ) AS post
-  ORDER BY page_posts.created_at DESC, page_posts.id DESC`;
+  ORDER BY merged.created_at DESC, merged.id DESC`;
 
 const CARDS_SQL = `(array_agg(${buildPostCardSql(VIEWER_ID)}))[1:${PAGE_SIZE}]`;
 const NEXT_CURSOR_SQL = buildTimeCursorSql(

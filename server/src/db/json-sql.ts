@@ -21,9 +21,9 @@ export function buildJsonSql(value: string): string {
   return `coalesce(to_json(${value}), 'null')`;
 }
 
-/** Like buildJsonSql, but without escaping. Only for ids, times, URLs and enums, never a rider's text. */
+/** An unescaped string member for buildObjectTextSql. Only for non-null ids, times and enums, never a rider's text. */
 export function buildQuotedSql(value: string): string {
-  return `coalesce('"' || (${value})::text || '"', 'null')`;
+  return `'"', ${value}, '"'`;
 }
 
 /** The format of `Date.toISOString`, whatever the session's time zone. */

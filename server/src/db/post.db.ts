@@ -2,7 +2,7 @@ import type { PublicView } from '@bendline/core/privacy/public-view';
 import type { Post, PostCard, PostInput } from '@bendline/core/schemas/post';
 import type { Queryable } from './database';
 import { buildImageUrlSql, buildObjectSql } from './json-sql';
-import { buildPostCardSql } from './post-card-sql';
+import { buildAuthoredPostsSql, buildPostCardSql } from './post-card-sql';
 
 const POST_PHOTO_SQL = buildObjectSql(
   `photo_id AS id, ${buildImageUrlSql('image_id')} AS url, width, height, lat, lng`,
@@ -20,7 +20,7 @@ export async function findVisiblePost(
          SELECT ${POST_PHOTO_SQL} FROM post_photos JOIN images ON images.id = image_id
          WHERE post_id = post.id ORDER BY sort_index
        )) AS photos
-     FROM visible_posts($1) AS post WHERE post.id = $2`,
+     FROM ${buildAuthoredPostsSql('$1')} AS post WHERE post.id = $2`,
     [viewerId, postId],
   );
   if (!row) return undefined;

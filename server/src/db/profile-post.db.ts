@@ -13,15 +13,15 @@ import {
   timeKeySchema,
   type PageRow,
 } from './keyset';
-import { buildPostCardSql } from './post-card-sql';
+import { buildAuthoredPostsSql, buildPostCardSql } from './post-card-sql';
 
 // $1 is the viewer and $2 the rider. A profile lists followers-only posts to their author alone.
-const PROFILE_POSTS_SQL = `
-  SELECT * FROM visible_posts($1) WHERE author_id = $2 AND (visibility = 'public' OR author_id = $1)`;
+const IS_ON_PROFILE = "author_id = $2 AND (visibility = 'public' OR author_id = $1)";
+const PROFILE_POSTS_SQL = `SELECT * FROM visible_posts($1) WHERE ${IS_ON_PROFILE}`;
 
 const PROFILE_CARDS_SQL = `
   SELECT ${buildPostCardSql('$1')}::json AS item, ${buildTimeCursorSql('created_at', 'id')} AS cursor
-  FROM (${PROFILE_POSTS_SQL}) AS post WHERE (created_at, id) < ($3, $4)
+  FROM ${buildAuthoredPostsSql('$1')} AS post WHERE ${IS_ON_PROFILE} AND (created_at, id) < ($3, $4)
   ORDER BY created_at DESC, id DESC LIMIT ${PAGE_ROW_LIMIT}`;
 
 export async function listProfilePosts(db: Queryable, viewerId: string, riderId: string, cursor?: string) {
