@@ -65,7 +65,7 @@ function computeFigures(ride: PrivateRide, line: Segments<RoutePoint>, visibleLe
   return { distanceM: Math.round(visibleLengthM), movingSeconds: Math.round(movingSeconds) };
 }
 
-function isPinPublic(position: Coordinate, line: Segments, zones: readonly Circle[]): boolean {
+export function isPinPublic(position: Coordinate, line: Segments, zones: readonly Circle[]): boolean {
   // Every zone counts, cut or not, because taking a photo is a stop.
   if (zones.some((zone) => isInCircle(position, zone))) return false;
   const surroundings = { center: position, radiusM: MAX_PIN_OFFSET_M };
