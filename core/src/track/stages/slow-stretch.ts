@@ -146,10 +146,11 @@ export class SlowStretch {
 
   /** Where the rider set off from. The anchor is preferred, or noise would add a detour to each stretch of a walk. */
   private findDeparture(): Sample {
+    if (this.departure) return this.departure;
     const getMovementM = (position: Coordinate, sample: Sample) =>
       computeDistanceM(position, this.newest) - computeDriftM(sample, this.newest);
     const minMovementM = getMovementM(this.anchor, this.anchor) + this.getMinDetourM();
-    this.departure ??= this.findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
+    this.departure = this.findHighestScoring(this.samples, getMovementM, minMovementM) ?? this.anchor;
     return this.departure;
   }
 
